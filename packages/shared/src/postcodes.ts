@@ -5,7 +5,7 @@ export interface Postcode {
   /** As it is printed: "LE1 5WW", "D08 XY12", or the first part alone. */
   text: string;
   whole: boolean;
-  /** What a route may list to cover it, the most specific first: SW1A, SW1, SW. */
+  /** What a route may list to cover it, the most specific first: LE1, LE. */
   prefixes: string[];
 }
 
@@ -30,13 +30,8 @@ function readUkPostcode(typed: string): Postcode | null {
   const parsed = parse(bare);
   if (!parsed.valid && !validOutcode(bare)) return null;
   const outward = parsed.outcode ?? bare;
-  const district = outward.replace(/[A-Z]$/, "");
-  const area = district.replace(/\d+$/, "");
-  return {
-    text: parsed.postcode ?? outward,
-    whole: parsed.valid,
-    prefixes: [...new Set([outward, district, area])],
-  };
+  const area = outward.replace(/\d.*/, "");
+  return { text: parsed.postcode ?? outward, whole: parsed.valid, prefixes: [outward, area] };
 }
 
 /** Reads a whole postcode or its first part, as typed. */
