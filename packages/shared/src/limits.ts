@@ -21,4 +21,8 @@ export const LIMITS = {
   bulkShipments: 10_000,
   pastedCharacters: 400_000,
   uploadBytes: 10 * 1024 * 1024,
+  bodyBytes: 1024 * 1024,
+  guessesPerAddress: 10,
+  guessesPerAccount: 100,
+  guessWindowMinutes: 15,
 } as const;

@@ -1,9 +1,10 @@
+import { COUNTRIES, ROLES } from "@ips/shared/people";
 import { sql } from "drizzle-orm";
 import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../adapters/database/columns";
 
-export const roleEnum = pgEnum("role", ["customer", "staff", "agent"]);
-export const countryEnum = pgEnum("country", ["GB", "IE"]);
+export const roleEnum = pgEnum("role", ROLES);
+export const countryEnum = pgEnum("country", COUNTRIES);
 
 /** Rows are never deleted, because history points at them: erasure blanks them. */
 export const users = pgTable(
@@ -12,7 +13,7 @@ export const users = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     role: roleEnum().notNull(),
     name: text().notNull(),
-    phone: text().notNull(),
+    phone: text(),
     email: text().notNull(),
     passwordHash: text().notNull(),
     postcode: text(),

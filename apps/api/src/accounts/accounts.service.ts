@@ -1,0 +1,121 @@
+import { type ProfilePatch, profileDetailsSchema, type UserQuery } from "@ips/shared/contracts/accounts";
+import type { Page } from "@ips/shared/contracts/common";
+import { Injectable } from "@nestjs/common";
+import { and, asc, eq, ilike, isNull, like, ne, or, type SQL, sql } from "drizzle-orm";
+import { Clock } from "../adapters/clock/clock";
+import { Database, type Tx } from "../adapters/database/database";
+import { containing } from "../adapters/database/patterns";
+import type { Actor } from "../auth/access";
+import { hashPassword } from "../auth/passwords";
+import { Sessions } from "../auth/sessions";
+import { one } from "../common/one";
+import { instantAndIdKey, readCursor, toPage } from "../common/paging";
+import { parseOrRefuse, Refusal } from "../common/refusal";
+import { type UserRow, users } from "./accounts.tables";
+
+export type NewAccount = Pick<UserRow, "role" | "email" | "name"> &
+  Partial<Pick<UserRow, "phone" | "country" | "postcode" | "city">> & { password: string };
+
+const EMAIL_TAKEN = "There is already an account with this email address.";
+
+function matching(search: string): SQL | undefined {
+  // Phones are stored with a country code, in place of the zero that people type.
+  const digits = /^[+\d\s().-]+$/.test(search) ? search.replace(/\D/g, "").replace(/^0+/, "") : "";
+  return or(
+    ilike(users.name, containing(search)),
+    ilike(users.email, containing(search)),
+    digits ? like(users.phone, containing(digits)) : undefined,
+  );
+}
+
+@Injectable()
+export class AccountsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly sessions: Sessions,
+  ) {}
+
+  /** Takes details that a contract has already cleaned. */
+  async add({ password, country = "GB", ...details }: NewAccount): Promise<UserRow> {
+    const passwordHash = await hashPassword(password);
+    const [user] = await this.database.orm
+      .insert(users)
+      .values({ ...details, country, passwordHash, createdAt: this.clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (!user) throw Refusal.conflict("email_taken", EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } });
+    return user;
+  }
+
+  async get(id: string): Promise<UserRow> {
+    return this.found(await this.database.orm.select().from(users).where(this.living(id)));
+  }
+
+  /** Like `get`, and nobody else can change or erase the account until `tx` ends. */
+  async lock(tx: Tx, id: string): Promise<UserRow> {
+    return this.found(await tx.select().from(users).where(this.living(id)).for("no key update"));
+  }
+
+  async findByEmail(email: string): Promise<UserRow | undefined> {
+    const [user] = await this.database.orm
+      .select()
+      .from(users)
+      .where(and(eq(users.email, email), isNull(users.erasedAt)));
+    return user;
+  }
+
+  async list({ q, limit, cursor }: UserQuery): Promise<Page<UserRow>> {
+    const after = readCursor(cursor, instantAndIdKey);
+    const rows = await this.database.orm
+      .select()
+      .from(users)
+      .where(
+        and(
+          isNull(users.erasedAt),
+          q ? matching(q) : ne(users.role, "customer"),
+          after && sql`(${users.createdAt}, ${users.id}) > ${after}`,
+        ),
+      )
+      .orderBy(asc(users.createdAt), asc(users.id))
+      .limit(limit + 1);
+    return toPage(rows, limit, (user) => [user.createdAt, user.id]);
+  }
+
+  editProfile(id: string, patch: ProfilePatch): Promise<UserRow> {
+    return this.database.transaction(async (tx) => {
+      const user = await this.lock(tx, id);
+      return this.change(tx, id, parseOrRefuse(profileDetailsSchema, { ...user, ...patch }));
+    });
+  }
+
+  requestDeletion(id: string): Promise<UserRow> {
+    return this.database.transaction(async (tx) => {
+      const user = await this.lock(tx, id);
+      return user.deletionRequestedAt ? user : this.change(tx, id, { deletionRequestedAt: this.clock.now() });
+    });
+  }
+
+  setDisabled(staff: Actor, id: string, disabled: boolean): Promise<UserRow> {
+    if (id === staff.id)
+      throw Refusal.conflict("own_account", "Ask a colleague to disable your own account.");
+    return this.database.transaction(async (tx) => {
+      const user = await this.lock(tx, id);
+      if (disabled) await this.sessions.endAllOf(tx, id);
+      return this.change(tx, id, { disabledAt: disabled ? (user.disabledAt ?? this.clock.now()) : null });
+    });
+  }
+
+  private async change(tx: Tx, id: string, values: Partial<UserRow>): Promise<UserRow> {
+    return one(await tx.update(users).set(values).where(eq(users.id, id)).returning());
+  }
+
+  private living(id: string): SQL | undefined {
+    return and(eq(users.id, id), isNull(users.erasedAt));
+  }
+
+  private found([user]: UserRow[]): UserRow {
+    if (!user) throw Refusal.notFound("account");
+    return user;
+  }
+}

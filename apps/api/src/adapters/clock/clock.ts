@@ -1,0 +1,6 @@
+/** The source of all business time, so that tests can move it. */
+export class Clock {
+  now(): Date {
+    return new Date();
+  }
+}

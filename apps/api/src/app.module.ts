@@ -1,0 +1,36 @@
+import { type DynamicModule, Module } from "@nestjs/common";
+import { AccountsModule } from "./accounts/accounts.module";
+import { Clock } from "./adapters/clock/clock";
+import { Database } from "./adapters/database/database";
+import { AuthModule } from "./auth/auth.module";
+import { PublicAddress } from "./config/public-address";
+import { Settings } from "./config/settings";
+import { HealthModule } from "./health/health.module";
+import { withIdempotentPosts } from "./idempotency/idempotency.module";
+
+@Module({
+  // Routes match in this order, so /shipments/stream and its like must come before /shipments/:id.
+  imports: withIdempotentPosts([
+    // Foundation
+    AuthModule,
+    HealthModule,
+    AccountsModule,
+    // Features
+  ]),
+})
+export class AppModule {
+  /** The app, with its outside edges given. Every module can inject them. */
+  static around(settings: Settings, database: Database, clock: Clock): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      providers: [
+        { provide: Settings, useValue: settings },
+        { provide: Database, useValue: database },
+        { provide: Clock, useValue: clock },
+        PublicAddress,
+      ],
+      exports: [Settings, Database, Clock, PublicAddress],
+    };
+  }
+}
