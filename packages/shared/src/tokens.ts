@@ -4,6 +4,10 @@ export const color = {
   page: "#FFFFFF",
   sunken: "#F5F7F6",
   line: "#E1E6E4",
+  outline: "#C5CDCA",
+  /** 3:1 on white, so that a field can be found in sunlight. */
+  inputLine: "#879199",
+  scrim: "rgba(21, 25, 28, 0.5)",
   /** Too light for text: bars, dots and ticks only. */
   greenGraphic: "#12A15B",
   greenButton: "#0A7540",

@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Button } from "./Button";
+import { Callout } from "./Callout";
+import { Dialog } from "./Dialog";
+import { Text } from "./Text";
+
+export interface ConfirmDialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  danger?: boolean;
+  /** False for an action that stays on the device. */
+  needsConnection?: boolean;
+  /** The dialog closes when this resolves, and shows the message if it rejects. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
+  const {
+    title,
+    message,
+    confirmLabel,
+    danger,
+    needsConnection = true,
+    onConfirm,
+    onClose,
+    children,
+  } = props;
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const confirm = async (): Promise<void> => {
+    setBusy(true);
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setFailure((error as Error).message);
+    }
+    setBusy(false);
+  };
+  return (
+    <Dialog title={title} onClose={onClose}>
+      {message ? <Text tone="secondary">{message}</Text> : null}
+      {children}
+      <Callout kind="error" message={failure} />
+      <Button
+        label={confirmLabel}
+        variant={danger ? "danger" : "primary"}
+        busy={busy}
+        needsConnection={needsConnection}
+        onPress={confirm}
+      />
+      <Button label="Not now" variant="quiet" onPress={onClose} />
+    </Dialog>
+  );
+}

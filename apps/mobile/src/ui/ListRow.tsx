@@ -1,0 +1,46 @@
+import { space, touch } from "@ips/shared/tokens";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { type Glyph, Icon, IconDisc } from "./Icon";
+import { Column } from "./Layout";
+import { Text } from "./Text";
+import { Touch } from "./Touch";
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  /** A chip or a figure; a button only when the row has no `onPress`. */
+  right?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, detail, icon, right, onPress }: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconDisc icon={icon} />}
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {right}
+      {onPress && <Icon icon={ChevronRight} tone="secondary" />}
+    </>
+  );
+  return onPress ? (
+    <Touch onPress={onPress} style={styles.row}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: touch.least, flexDirection: "row", alignItems: "center", gap: space.md },
+});

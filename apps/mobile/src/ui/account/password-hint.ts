@@ -1,0 +1,3 @@
+import { RULES } from "@ips/shared/rules";
+
+export const passwordHint = `At least ${RULES.leastPassword} characters.`;
