@@ -9,6 +9,8 @@ import { loadFonts } from "../src/ui/fonts";
 import { OfflineContext } from "../src/ui/Offline";
 import { ToastOutlet } from "../src/ui/toast";
 
+export { Crashed as ErrorBoundary } from "../src/ui/Crashed";
+
 void SplashScreen.preventAutoHideAsync();
 const started = Promise.all([startData(), loadFonts()]);
 

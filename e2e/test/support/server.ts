@@ -1,0 +1,122 @@
+import { execFileSync, spawn } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import type { SignedIn } from "@ips/shared/contracts/accounts";
+
+const program = fileURLToPath(new URL("../../../dist/bin/ips.js", import.meta.url));
+
+export const password = "sample password";
+export const newEmail = (role: string) => `${role}-${randomUUID().slice(0, 8)}@example.com`;
+
+async function call(url: string, method: string, token?: string, body?: object) {
+  const isForm = body instanceof FormData;
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(body && !isForm && { "Content-Type": "application/json" }),
+    },
+    body: isForm ? body : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} answered ${response.status}: ${text}`);
+  return text && JSON.parse(text);
+}
+
+/** Someone's account, with calls for set-up that throw unless they succeed. */
+function account(url: string, { profile, accessToken }: SignedIn) {
+  const send = (method: string) => (path: string, body?: object) =>
+    call(url + path, method, accessToken, body);
+  return {
+    ...profile,
+    accessToken,
+    get: send("GET"),
+    post: send("POST"),
+    put: send("PUT"),
+    patch: send("PATCH"),
+    delete: send("DELETE"),
+    /** A session for a browser, apart from the one that these calls use. */
+    signIn: () => signIn(url, profile.email),
+    appUrl: `${url}/app`,
+  };
+}
+
+export type Account = ReturnType<typeof account>;
+
+const signIn = (url: string, email: string): Promise<SignedIn> =>
+  call(`${url}/auth/signin`, "POST", undefined, { email, password });
+
+async function serve(env: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, [program, "serve"], { env, stdio: ["ignore", "pipe", "inherit"] });
+  const exited = once(child, "exit");
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on("data", (text) => {
+      const ready = /Ready at (http:\/\/[\d.:]+)/.exec(String(text));
+      if (ready) resolve(ready[1]);
+    });
+    void exited.then(() => reject(new Error("ips serve did not start. Has `pnpm build` been run?")));
+  });
+  const stop = async () => {
+    child.kill();
+    await exited;
+  };
+  return { url, stop };
+}
+
+/** The built `ips serve`, on a free port, with an empty office. */
+export async function startServer() {
+  const dataDir = mkdtempSync(join(tmpdir(), "ips-e2e-"));
+  const env = {
+    PATH: process.env.PATH,
+    DATA_DIR: dataDir,
+    SIGNUPS_PER_HOUR: "100000",
+    CALLS_PER_MINUTE: "100000",
+    LOG_LEVEL: "error",
+  };
+  let running = await serve({ ...env, PORT: "0" });
+  const { url } = running;
+  const staffEmail = newEmail("staff");
+  const addStaff = ["user", "add", "--role", "staff", "--email", staffEmail, "--name", "Sample Clerk"];
+  execFileSync(process.execPath, [program, ...addStaff], { env, input: password, timeout: 60_000 });
+  const staff = async () => account(url, await signIn(url, staffEmail));
+
+  return {
+    url,
+    staff,
+    async customer(details = {}) {
+      const place = { phone: "07400 123456", country: "GB", postcode: "LE1 5WW", city: "Leicester" };
+      const body = { email: newEmail("sender"), password, name: "Sample Sender", ...place, ...details };
+      return account(url, await call(`${url}/auth/signup`, "POST", undefined, body));
+    },
+    async agent(details = {}) {
+      const body = {
+        role: "agent",
+        email: newEmail("agent"),
+        name: "Sample Agent",
+        phone: "07400 123457",
+        ...details,
+      };
+      await (await staff()).post("/users", { ...body, password });
+      return account(url, await signIn(url, body.email));
+    },
+    /** Stops the server for as long as `meanwhile` takes, and starts it again on the same port. */
+    async outage(meanwhile: () => Promise<unknown>) {
+      await running.stop();
+      try {
+        await meanwhile();
+      } finally {
+        running = await serve({ ...env, PORT: new URL(url).port });
+      }
+    },
+    async close() {
+      await running.stop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
