@@ -35,8 +35,8 @@ function watch(context: BrowserContext, origin: string, faults: string[]) {
 
 export const test = base.extend<Fixtures, { server: Server }>({
   // Playwright reads a fixture's needs from its first parameter, which must therefore name one.
-  server: [({ browserName: _ }, use) => provideServer(use), { scope: "worker", timeout: 120_000 }],
-  emptyServer: ({ browserName: _ }, use) => provideServer(use),
+  server: [({ browserName: _name }, use) => provideServer(use), { scope: "worker", timeout: 120_000 }],
+  emptyServer: ({ browserName: _name }, use) => provideServer(use),
   baseURL: ({ server }, use) => use(server.url),
   open: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
