@@ -7,6 +7,10 @@ import { PublicAddress } from "./config/public-address";
 import { Settings } from "./config/settings";
 import { HealthModule } from "./health/health.module";
 import { withIdempotentPosts } from "./idempotency/idempotency.module";
+import { OfficeModule } from "./office/office.module";
+import { PricesModule } from "./prices/prices.module";
+import { RecipientsModule } from "./recipients/recipients.module";
+import { RoutesModule } from "./routes/routes.module";
 
 @Module({
   // Routes match in this order, so /shipments/stream and its like must come before /shipments/:id.
@@ -16,6 +20,10 @@ import { withIdempotentPosts } from "./idempotency/idempotency.module";
     HealthModule,
     AccountsModule,
     // Features
+    OfficeModule,
+    RoutesModule,
+    PricesModule,
+    RecipientsModule,
   ]),
 })
 export class AppModule {

@@ -13,6 +13,7 @@ export const LIMITS = {
   recipientsPerShipment: 20,
   recipientsPerCustomer: 200,
   sealsPerCall: 100,
+  routes: 500,
   routePrefixes: 500,
   routeDates: 400,
   towns: 500,

@@ -1,3 +1,4 @@
+import type { Page, ShortListQuery } from "@ips/shared/contracts/common";
 import { z } from "zod";
 import { Refusal } from "./refusal";
 
@@ -25,4 +26,10 @@ export function toPage<Row>(
   const items = rows.slice(0, limit);
   const last = rows.length > limit ? items.at(-1) : undefined;
   return { items, nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString("base64url") : null };
+}
+
+/** Makes a page from a short list that was read whole. */
+export function sliceToPage<Row>(rows: Row[], { limit = rows.length, cursor }: ShortListQuery): Page<Row> {
+  const [start] = readCursor(cursor, z.tuple([z.int().min(0)])) ?? [0];
+  return toPage(rows.slice(start), limit, () => [start + limit]);
 }

@@ -59,6 +59,11 @@ export class Refusal extends Error {
     return new Refusal(409, code, message, extra);
   }
 
+  /** 409: a rule forbids what one field holds. */
+  static ruledOut(code: string, field: string, message: string): Refusal {
+    return Refusal.conflict(code, message, { fields: { [field]: message } });
+  }
+
   static tooLarge(message: string): Refusal {
     return new Refusal(413, "too_large", message);
   }

@@ -57,6 +57,12 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
+/** For a list that is short by nature: without a limit, it comes whole. */
+export const shortListQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().optional(),
+});
+export type ShortListQuery = z.output<typeof shortListQuerySchema>;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

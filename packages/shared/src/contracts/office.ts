@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../limits";
+import { folded } from "../typed-text";
 import { anyText, requiredText } from "./common";
 
 const dayCountSchema = z
@@ -24,7 +25,8 @@ export type Depot = z.output<typeof depotSchema>;
 
 export const townsSchema = z
   .array(requiredText("a town", LIMITS.nameLength), "List the towns.")
-  .max(LIMITS.towns, `List at most ${LIMITS.towns} towns.`);
+  .max(LIMITS.towns, `List at most ${LIMITS.towns} towns.`)
+  .overwrite((towns) => [...new Map(towns.map((town) => [folded(town), town])).values()]);
 
 export const officeSchema = z.object({
   name: anyText("the office's name", LIMITS.nameLength),
@@ -32,7 +34,13 @@ export const officeSchema = z.object({
   phone: anyText("the office's phone number", 40),
   paymentInstructions: anyText("how to pay", LIMITS.noteLength),
   coveredTowns: townsSchema,
-  depots: z.array(depotSchema).max(LIMITS.depots, `List at most ${LIMITS.depots} depots.`),
+  depots: z
+    .array(depotSchema)
+    .max(LIMITS.depots, `List at most ${LIMITS.depots} depots.`)
+    .refine(
+      (depots) => new Set(depots.map((depot) => folded(depot.name))).size === depots.length,
+      "Give each depot a different name.",
+    ),
   /** From collection to delivery. */
   transitDays: daySpanSchema,
   /** From arrival in Zimbabwe to delivery. */

@@ -1,7 +1,15 @@
 import * as z from "zod";
 import { LIMITS } from "../limits";
 import { readRoutePrefix } from "../postcodes";
-import { anyText, countrySchema, daySchema, idSchema, refuseField, requiredText } from "./common";
+import {
+  anyText,
+  countrySchema,
+  daySchema,
+  idSchema,
+  refuseField,
+  requiredText,
+  shortListQuerySchema,
+} from "./common";
 import { townsSchema } from "./office";
 
 const latitudeSchema = z.number("Enter a latitude, like 52.63.").min(-90).max(90);
@@ -67,7 +75,7 @@ export const routeSchema = z.object({
 });
 export type Route = z.output<typeof routeSchema>;
 
-export const routeQuerySchema = z.object({
+export const routeQuerySchema = shortListQuerySchema.extend({
   country: countrySchema.optional(),
   postcode: anyText("a postcode", 20).optional(),
   city: anyText("a city", LIMITS.nameLength).optional(),
