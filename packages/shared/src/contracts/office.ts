@@ -26,7 +26,10 @@ export type Depot = z.output<typeof depotSchema>;
 export const townsSchema = z
   .array(requiredText("a town", LIMITS.nameLength), "List the towns.")
   .max(LIMITS.towns, `List at most ${LIMITS.towns} towns.`)
-  .overwrite((towns) => [...new Map(towns.map((town) => [folded(town), town])).values()]);
+  .overwrite((towns) => {
+    const names = towns.map(folded);
+    return towns.filter((town, index) => names.indexOf(folded(town)) === index);
+  });
 
 export const officeSchema = z.object({
   name: anyText("the office's name", LIMITS.nameLength),
