@@ -23,6 +23,6 @@ test("staff alone save settings, and a refused save changes nothing", async () =
   const { body } = await staff
     .put("/office", { ...office, depots, transitDays: { least: 9, most: 8 } })
     .expect(400);
-  expect(Object.keys(body.fields)).toEqual(["depots", "transitDays.most"]);
+  expect(Object.keys(body.fields)).toEqual(["depots.1.name", "transitDays.most"]);
   expect((await staff.get("/office")).body).toEqual(office);
 });

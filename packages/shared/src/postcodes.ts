@@ -41,9 +41,22 @@ export function readPostcode(typed: string, country: Country): Postcode | null {
 
 /** Reads what a route lists: a UK area or outward code, or an Eircode routing key. */
 export function readRoutePrefix(typed: string, country: Country): string | null {
+  // "LE1-5" is a range, which must not pass for LE15.
+  if (/\d\s*[-–.,]\s*\d/.test(typed)) return null;
   if (country === "GB" && /^[A-Z]{1,2}$/.test(compact(typed))) return compact(typed);
   const postcode = readPostcode(typed, country);
   return postcode && !postcode.whole ? postcode.text : null;
+}
+
+/** One lettered outward code for each London district that has them. */
+const LETTERED = ["E1W", "EC1A", "EC2A", "EC3A", "EC4A", "N1C", "SW1A", "W1B", "WC1A", "WC2A"];
+
+/** An outward code that a UK route seems to cover and does not: SW1A, when it lists only SW1. */
+export function letteredDistrict(typedPrefixes: readonly string[]): string | undefined {
+  const listed = typedPrefixes.map(compact);
+  const covered = (code: string): boolean =>
+    readUkPostcode(code)?.prefixes.some((prefix) => listed.includes(prefix)) ?? false;
+  return LETTERED.find((code) => listed.includes(code.slice(0, -1)) && !covered(code));
 }
 
 /** How closely a route's prefixes fit a postcode: 0 is not at all, and higher is more specific. */

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { LIMITS } from "../limits";
 import { folded } from "../typed-text";
-import { anyText, requiredText } from "./common";
+import { anyText, refuseField, requiredText } from "./common";
 
 const dayCountSchema = z
   .int("Enter a whole number of days.")
@@ -40,10 +40,11 @@ export const officeSchema = z.object({
   depots: z
     .array(depotSchema)
     .max(LIMITS.depots, `List at most ${LIMITS.depots} depots.`)
-    .refine(
-      (depots) => new Set(depots.map((depot) => folded(depot.name))).size === depots.length,
-      "Give each depot a different name.",
-    ),
+    .superRefine((depots, context) => {
+      const names = depots.map((depot) => folded(depot.name));
+      const repeat = names.findIndex((name, index) => names.indexOf(name) < index);
+      if (repeat > 0) refuseField(context, [repeat, "name"], "Another depot has this name.");
+    }),
   /** From collection to delivery. */
   transitDays: daySpanSchema,
   /** From arrival in Zimbabwe to delivery. */

@@ -12,13 +12,16 @@ import {
 } from "./common";
 import { townsSchema } from "./office";
 
-const latitudeSchema = z.number("Enter a latitude, like 52.63.").min(-90).max(90);
+const latitudeSchema = z.number("Enter a latitude and a longitude, like 52.63, -1.13.").min(-90).max(90);
 const longitudeSchema = z.number("Enter a longitude, like -1.13.").min(-180).max(180);
 
 export const mapAreaSchema = z.object({
   latitude: latitudeSchema,
   longitude: longitudeSchema,
-  radiusKm: z.number("Enter a radius in km.").positive("The radius must be above zero.").max(500),
+  radiusKm: z
+    .number("Enter a radius in km.")
+    .positive("The radius must be above zero.")
+    .max(500, "The radius is at most 500 km."),
 });
 export type MapArea = z.output<typeof mapAreaSchema>;
 

@@ -25,6 +25,8 @@ interface SchemaFormOptions<Values extends FieldValues, Parsed> {
   schema: ZodType<Parsed, Values>;
   /** Name every field that is drawn, with "" for an empty one. */
   defaultValues: NoInfer<DefaultValues<Values>>;
+  /** What the server holds now. Fields follow it until they are edited. */
+  saved?: NoInfer<Values>;
   /** A rejection is shown on the form, and what was typed stays. */
   onSubmit: (values: NoInfer<Parsed>) => unknown;
 }
@@ -34,9 +36,15 @@ const markedFields = "Check the marked fields.";
 export function useSchemaForm<Values extends FieldValues, Parsed>({
   schema,
   defaultValues,
+  saved,
   onSubmit,
 }: SchemaFormOptions<Values, Parsed>): SchemaForm<Values, Parsed> {
-  const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: saved,
+    resetOptions: saved && { keepDirtyValues: true },
+  });
   const [failure, setFailure] = useState<string>();
   const busy = form.formState.isSubmitting;
 
