@@ -4,7 +4,7 @@ import { routesApi } from "../api/routes";
 import { keptOffline } from "./offline-cache";
 import { useWrite } from "./use-write";
 
-const routesKey = ["routes"];
+export const routesKey = ["routes"];
 
 /** Those that cover the place come first. An empty query means the user's own address; null waits for one. */
 export function useRoutes(query: RouteQuery | null): UseQueryResult<Route[]> {

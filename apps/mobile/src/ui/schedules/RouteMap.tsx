@@ -10,7 +10,7 @@ const seeThrough = "40";
 
 export function RouteMap({ routes }: { routes: readonly Route[] }): ReactElement | null {
   // Without a Google key, the Android map crashes the app.
-  const drawable = Platform.OS === "ios" || Constants.expoConfig?.extra?.hasMapsKey === true;
+  const drawable = Platform.OS === "ios" || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
   if (!drawable || !routes.some((route) => route.mapArea)) return null;
   return (
     <View
