@@ -5,12 +5,20 @@ import { Database } from "./adapters/database/database";
 import { AuthModule } from "./auth/auth.module";
 import { PublicAddress } from "./config/public-address";
 import { Settings } from "./config/settings";
+import { ContainersModule } from "./containers/containers.module";
+import { DeskModule } from "./desk/desk.module";
+import { FilesModule } from "./files/files.module";
+import { HandoverModule } from "./handover/handover.module";
 import { HealthModule } from "./health/health.module";
 import { withIdempotentPosts } from "./idempotency/idempotency.module";
 import { OfficeModule } from "./office/office.module";
+import { PaymentsModule } from "./payments/payments.module";
 import { PricesModule } from "./prices/prices.module";
+import { QuotesModule } from "./quotes/quotes.module";
 import { RecipientsModule } from "./recipients/recipients.module";
 import { RoutesModule } from "./routes/routes.module";
+import { ShipmentsModule } from "./shipments/shipments.module";
+import { StageTrackingModule } from "./tracking/tracking.module";
 
 @Module({
   // Routes match in this order, so /shipments/stream and its like must come before /shipments/:id.
@@ -24,6 +32,14 @@ import { RoutesModule } from "./routes/routes.module";
     RoutesModule,
     PricesModule,
     RecipientsModule,
+    FilesModule,
+    QuotesModule,
+    PaymentsModule,
+    StageTrackingModule,
+    ContainersModule,
+    HandoverModule,
+    DeskModule,
+    ShipmentsModule,
   ]),
 })
 export class AppModule {

@@ -7,6 +7,7 @@ export interface DayRange {
 }
 
 export const OFFICE_ZONE = "Europe/London";
+export const ZIMBABWE_ZONE = "Africa/Harare";
 export const DAY_MS = 86_400_000;
 
 const officeCalendar = new Intl.DateTimeFormat("en-GB", {

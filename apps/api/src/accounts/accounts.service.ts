@@ -1,10 +1,9 @@
 import { type ProfilePatch, profileDetailsSchema, type UserQuery } from "@ips/shared/contracts/accounts";
 import type { Page } from "@ips/shared/contracts/common";
 import { Injectable } from "@nestjs/common";
-import { and, asc, eq, ilike, isNull, like, ne, or, type SQL, sql } from "drizzle-orm";
+import { and, asc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
 import { Database, type Tx } from "../adapters/database/database";
-import { containing } from "../adapters/database/patterns";
 import type { Actor } from "../auth/access";
 import { hashPassword } from "../auth/passwords";
 import { Sessions } from "../auth/sessions";
@@ -12,21 +11,12 @@ import { one } from "../common/one";
 import { instantAndIdKey, readCursor, toPage } from "../common/paging";
 import { parseOrRefuse, Refusal } from "../common/refusal";
 import { type UserRow, users } from "./accounts.tables";
+import { usersMatching } from "./user-search";
 
 export type NewAccount = Pick<UserRow, "role" | "email" | "name"> &
   Partial<Pick<UserRow, "phone" | "country" | "postcode" | "city">> & { password: string };
 
 const EMAIL_TAKEN = "There is already an account with this email address.";
-
-function matching(search: string): SQL | undefined {
-  // Phones are stored with a country code, in place of the zero that people type.
-  const digits = /^[+\d\s().-]+$/.test(search) ? search.replace(/\D/g, "").replace(/^0+/, "") : "";
-  return or(
-    ilike(users.name, containing(search)),
-    ilike(users.email, containing(search)),
-    digits ? like(users.phone, containing(digits)) : undefined,
-  );
-}
 
 @Injectable()
 export class AccountsService {
@@ -73,7 +63,7 @@ export class AccountsService {
       .where(
         and(
           isNull(users.erasedAt),
-          q ? matching(q) : ne(users.role, "customer"),
+          q ? usersMatching(q) : ne(users.role, "customer"),
           after && sql`(${users.createdAt}, ${users.id}) > ${after}`,
         ),
       )

@@ -29,6 +29,12 @@ export const users = pgTable(
       .on(table.email)
       .where(sql`${table.erasedAt} is null`),
     index().on(table.createdAt, table.id),
+    index("users_search").using(
+      "gin",
+      table.name.op("gin_trgm_ops"),
+      table.email.op("gin_trgm_ops"),
+      table.phone.op("gin_trgm_ops"),
+    ),
   ],
 );
 

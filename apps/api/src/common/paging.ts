@@ -7,6 +7,9 @@ type CursorKey = readonly (string | number | boolean | Date | null)[];
 /** The usual sort key: an instant, then the id to break ties. */
 export const instantAndIdKey = z.tuple([z.iso.datetime().transform((text) => new Date(text)), z.uuid()]);
 
+/** For tables whose ids sort by age. */
+export const idKey = z.tuple([z.guid()]);
+
 /** The sort key of the last row that the caller has seen, or undefined on the first page. */
 export function readCursor<Key>(cursor: string | undefined, keySchema: z.ZodType<Key>): Key | undefined {
   if (!cursor) return undefined;

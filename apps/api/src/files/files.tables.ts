@@ -2,7 +2,7 @@ import { customType, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { users } from "../accounts/accounts.tables";
 import { instant } from "../adapters/database/columns";
 
-const bytea = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
+const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
 export const files = pgTable(
   "files",
@@ -14,6 +14,8 @@ export const files = pgTable(
     contentType: text().notNull(),
     bytes: bytea().notNull(),
     createdAt: instant().notNull(),
+    /** Set until an upload is attached to something. */
+    expiresAt: instant(),
   },
-  (table) => [index().on(table.ownerId, table.createdAt)],
+  (table) => [index().on(table.ownerId, table.createdAt), index().on(table.expiresAt)],
 );

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../limits";
-import { idSchema, instantSchema, requiredText } from "./common";
+import { currencySchema, idSchema, instantSchema, moneySchema, requiredText } from "./common";
 
 export const DOCUMENT_KINDS = ["invoice", "delivery_note"] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
@@ -27,3 +27,13 @@ export const proofRejectionSchema = fileKeySchema.extend({
   reason: requiredText("a reason", LIMITS.noteLength),
 });
 export type ProofRejection = z.output<typeof proofRejectionSchema>;
+
+/** A proof in the office's queue, with what it should pay. */
+export const proofToReviewSchema = paymentProofSchema.extend({
+  shipmentId: idSchema,
+  number: z.string(),
+  customerName: z.string(),
+  total: moneySchema,
+  currency: currencySchema,
+});
+export type ProofToReview = z.output<typeof proofToReviewSchema>;

@@ -51,7 +51,9 @@ function linesReached(entry: TimelineEntry, current: boolean, shipment: Tracked,
     current && days > 0 ? `Since ${showDay(dayOf(moment))} · day ${days + 1}` : showMoment(moment),
     entry.status === "collected" && seals > 0 && counted(seals, "seal"),
   ];
-  const sent = shipment.recipients.filter(({ recipientId }) => entry.recipientIds?.includes(recipientId));
+  const sent = shipment.recipients.filter(
+    ({ recipientId }) => entry.recipientIds?.includes(recipientId) ?? true,
+  );
   const { text } = describeEntry(entry, shipment);
   return [
     when.filter(Boolean).join(" · "),
