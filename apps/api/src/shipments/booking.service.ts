@@ -67,16 +67,14 @@ export class BookingService {
       if (booking.quoteId) await this.quotes.markBooked(tx, booking.quoteId);
       const now = this.clock.now();
       const shipmentId = await this.insertShipment(tx, owner, booking, checked, now);
-      await tx
-        .insert(shipmentRecipients)
-        .values(
-          checked.recipients.map((saved, position) => ({
-            shipmentId,
-            recipientId: saved.id,
-            position,
-            ...detailsOf(saved),
-          })),
-        );
+      await tx.insert(shipmentRecipients).values(
+        checked.recipients.map((saved, position) => ({
+          shipmentId,
+          recipientId: saved.id,
+          position,
+          ...detailsOf(saved),
+        })),
+      );
       await tx
         .insert(shipmentItems)
         .values(
