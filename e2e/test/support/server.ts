@@ -77,11 +77,11 @@ export async function startServer() {
     CALLS_PER_MINUTE: "100000",
     LOG_LEVEL: "error",
   };
-  let running = await serve({ ...env, PORT: "0" });
-  const { url } = running;
   const staffEmail = newEmail("staff");
   const addStaff = ["user", "add", "--role", "staff", "--email", staffEmail, "--name", "Sample Clerk"];
   execFileSync(process.execPath, [program, ...addStaff], { env, input: password, timeout: 60_000 });
+  let running = await serve({ ...env, PORT: "0" });
+  const { url } = running;
   const staff = async () => account(url, await signIn(url, staffEmail));
 
   return {

@@ -23,6 +23,8 @@ export function webApp(folder: string): Router {
           setHeaders: (response, path) => {
             const policy = HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache";
             response.setHeader("Cache-Control", policy);
+            // Home is `/app`, with no closing slash, which is outside a worker's default scope.
+            if (path.includes("sw.js")) response.setHeader("Service-Worker-Allowed", "/app");
           },
         },
       }),

@@ -1,22 +1,17 @@
-import { color, radius, space } from "@ips/shared/tokens";
-import Ship from "lucide-react-native/icons/ship";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Icon } from "./Icon";
+import { Image, StyleSheet } from "react-native";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
 export function Brand(): ReactElement {
   return (
     <Row gap="md">
-      <View style={styles.mark}>
-        <Icon icon={Ship} tone="inverse" />
-      </View>
+      <Image aria-hidden source={require("../../assets/badge.png")} style={styles.badge} />
       <Text variant="control">Parcel Shipping</Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { padding: space.sm, borderRadius: radius.input, backgroundColor: color.greenButton },
+  badge: { width: 40, height: 40 },
 });
