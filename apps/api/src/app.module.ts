@@ -10,6 +10,7 @@ import { DeskModule } from "./desk/desk.module";
 import { FilesModule } from "./files/files.module";
 import { HandoverModule } from "./handover/handover.module";
 import { HealthModule } from "./health/health.module";
+import { Housekeeping } from "./housekeeping";
 import { withIdempotentPosts } from "./idempotency/idempotency.module";
 import { OfficeModule } from "./office/office.module";
 import { PaymentsModule } from "./payments/payments.module";
@@ -41,6 +42,7 @@ import { StageTrackingModule } from "./tracking/tracking.module";
     DeskModule,
     ShipmentsModule,
   ]),
+  providers: [Housekeeping],
 })
 export class AppModule {
   /** The app, with its outside edges given. Every module can inject them. */

@@ -2,7 +2,7 @@ import { NestFactory } from "@nestjs/core";
 import type { NestExpressApplication } from "@nestjs/platform-express";
 import { Clock } from "./adapters/clock/clock";
 import { Database } from "./adapters/database/database";
-import { migrateStore } from "./adapters/database/migrate";
+import { migrate } from "./adapters/database/migrate";
 import { openStore } from "./adapters/database/open-store";
 import type { Store } from "./adapters/database/store";
 import { AppModule } from "./app.module";
@@ -42,8 +42,9 @@ export async function startServer(
     if (!overrides.store) await store.close();
   };
   try {
-    await migrateStore(store);
-    const module = AppModule.around(settings, new Database(store), overrides.clock ?? new Clock());
+    const database = new Database(store);
+    await migrate(database);
+    const module = AppModule.around(settings, database, overrides.clock ?? new Clock());
     app = await NestFactory.create<NestExpressApplication>(module, {
       httpsOptions,
       bodyParser: false,

@@ -1,22 +1,29 @@
-import { type ProfilePatch, profileDetailsSchema, type UserQuery } from "@ips/shared/contracts/accounts";
-import type { Page } from "@ips/shared/contracts/common";
+import { type ProfilePatch, profilePatchSchema, type UserQuery } from "@ips/shared/contracts/accounts";
+import { type Page, phoneField, postcodeField } from "@ips/shared/contracts/common";
 import { Injectable } from "@nestjs/common";
 import { and, asc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
 import { Database, type Tx } from "../adapters/database/database";
 import type { Actor } from "../auth/access";
-import { hashPassword } from "../auth/passwords";
 import { Sessions } from "../auth/sessions";
 import { one } from "../common/one";
 import { instantAndIdKey, readCursor, toPage } from "../common/paging";
 import { parseOrRefuse, Refusal } from "../common/refusal";
 import { type UserRow, users } from "./accounts.tables";
+import { addAccount, type NewAccount } from "./add-account";
 import { usersMatching } from "./user-search";
 
-export type NewAccount = Pick<UserRow, "role" | "email" | "name"> &
-  Partial<Pick<UserRow, "phone" | "country" | "postcode" | "city">> & { password: string };
-
-const EMAIL_TAKEN = "There is already an account with this email address.";
+/** A phone and a postcode are read by the country, which may be the stored one or a new one. */
+function readChanges(user: UserRow, patch: ProfilePatch): Partial<UserRow> {
+  const { phone, country = user.country, postcode = user.postcode } = patch;
+  const schema = profilePatchSchema.transform((changes, context) => ({
+    ...changes,
+    country,
+    phone: phone && phoneField(context, phone, country),
+    postcode: postcode && postcodeField(context, postcode, country),
+  }));
+  return parseOrRefuse(schema, patch);
+}
 
 @Injectable()
 export class AccountsService {
@@ -26,16 +33,8 @@ export class AccountsService {
     private readonly sessions: Sessions,
   ) {}
 
-  /** Takes details that a contract has already cleaned. */
-  async add({ password, country = "GB", ...details }: NewAccount): Promise<UserRow> {
-    const passwordHash = await hashPassword(password);
-    const [user] = await this.database.orm
-      .insert(users)
-      .values({ ...details, country, passwordHash, createdAt: this.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (!user) throw Refusal.conflict("email_taken", EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } });
-    return user;
+  add(account: NewAccount): Promise<UserRow> {
+    return addAccount(this.database.orm, account, this.clock.now());
   }
 
   async get(id: string): Promise<UserRow> {
@@ -75,7 +74,7 @@ export class AccountsService {
   editProfile(id: string, patch: ProfilePatch): Promise<UserRow> {
     return this.database.transaction(async (tx) => {
       const user = await this.lock(tx, id);
-      return this.change(tx, id, parseOrRefuse(profileDetailsSchema, { ...user, ...patch }));
+      return this.change(tx, id, readChanges(user, patch));
     });
   }
 

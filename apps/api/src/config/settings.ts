@@ -18,6 +18,21 @@ export abstract class Settings {
   abstract readonly logLevel: string;
 }
 
+const DEFAULTS = { port: 3000, host: "127.0.0.1", dataDir: "data", signupsPerHour: 20, callsPerMinute: 600 };
+
+export const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT, HOST         where to listen (${DEFAULTS.port}, ${DEFAULTS.host})
+  DATA_DIR           the embedded database's folder (./${DEFAULTS.dataDir})
+  DATABASE_URL       a PostgreSQL server to use in place of the embedded database
+  PUBLIC_URL         the https address that people use
+  TRUST_PROXY        the address of the https proxy in front, or how many there are
+  TLS_CERT_FILE, TLS_KEY_FILE
+                     a certificate and its key, to serve https with no proxy
+  SIGNUPS_PER_HOUR   for each network address (${DEFAULTS.signupsPerHour})
+  CALLS_PER_MINUTE   for each user, or each address before sign-in (${DEFAULTS.callsPerMinute})
+  LOG_LEVEL          debug, info, warn, error or silent (info)`;
+
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int({ error, abort: true }).min(min, error).max(max, error);
@@ -38,11 +53,11 @@ const proxySchema = z.string().transform((text, context) => {
 const ORIGIN_ERROR = "must be an address with no path, such as https://ship.example.com";
 
 const environmentSchema = z.object({
-  PORT: wholeNumber(0, 65_535).default(3000),
+  PORT: wholeNumber(0, 65_535).default(DEFAULTS.port),
   HOST: z
     .union([z.ipv6(), z.hostname()], "must be an address or a host name, such as 127.0.0.1")
-    .default("127.0.0.1"),
-  DATA_DIR: z.string().default("data"),
+    .default(DEFAULTS.host),
+  DATA_DIR: z.string().default(DEFAULTS.dataDir),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host:5432/database")
@@ -55,8 +70,8 @@ const environmentSchema = z.object({
   TRUST_PROXY: proxySchema.optional(),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
-  SIGNUPS_PER_HOUR: wholeNumber(1, 1_000_000_000).default(20),
-  CALLS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
+  SIGNUPS_PER_HOUR: wholeNumber(1, 1_000_000_000).default(DEFAULTS.signupsPerHour),
+  CALLS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(DEFAULTS.callsPerMinute),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], "must be debug, info, warn, error or silent")
     .default("info"),

@@ -3,6 +3,7 @@ import { log } from "../../common/log";
 import type { ChannelHandlers } from "./store";
 import { listenStatement, Subscriptions } from "./subscriptions";
 
+export const LISTENER_NAME = "ips-listener";
 const PING_EVERY_MS = 2000;
 const ANSWER_WITHIN_MS = 4000;
 const RETRY_AFTER_MS = 250;
@@ -19,7 +20,7 @@ export class ListenerConnection {
   async open(): Promise<void> {
     const client = new Client({
       connectionString: this.url,
-      application_name: "ips-listener",
+      application_name: LISTENER_NAME,
       connectionTimeoutMillis: ANSWER_WITHIN_MS,
       query_timeout: ANSWER_WITHIN_MS,
     });

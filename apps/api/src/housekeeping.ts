@@ -1,0 +1,39 @@
+import { Injectable, type OnModuleDestroy, type OnModuleInit } from "@nestjs/common";
+import { lte } from "drizzle-orm";
+import { passwordResets } from "./accounts/accounts.tables";
+import { Clock } from "./adapters/clock/clock";
+import { Database } from "./adapters/database/database";
+import { sessions, throttles } from "./auth/auth.tables";
+import { describeError, log } from "./common/log";
+import { storedAnswers } from "./idempotency/idempotency.tables";
+
+const EVERY_MS = 10 * 60_000;
+
+/** Deletes rows that have run out. Their readers check the time themselves, so this only frees space. */
+@Injectable()
+export class Housekeeping implements OnModuleInit, OnModuleDestroy {
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.timer = setInterval(() => {
+      this.sweep().catch((error) => log.warn({ error: describeError(error) }, "housekeeping failed"));
+    }, EVERY_MS);
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.timer);
+  }
+
+  async sweep(): Promise<void> {
+    const now = this.clock.now();
+    for (const table of [sessions, passwordResets, storedAnswers]) {
+      await this.database.orm.delete(table).where(lte(table.expiresAt, now));
+    }
+    await this.database.orm.delete(throttles).where(lte(throttles.resetsAt, now));
+  }
+}
