@@ -36,6 +36,7 @@ export function describeHeadline(shipment: Tracked, reader: Reader, place?: stri
   if (status === "rejected" || status === "cancelled") {
     return { caption: "This shipment will not be delivered", title: stage, late: false };
   }
+  if (status === "delivered") return { caption: "This shipment has arrived", title: stage, late: false };
   if (!window) return { caption: stage, title: "Dates to be confirmed", late: false };
   if (windowHasPassed(window, reader.now)) {
     return { caption: `${stage} · was expected ${showRange(window)}`, title: LATE, late: true };

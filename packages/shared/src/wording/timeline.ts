@@ -2,7 +2,7 @@ import type { TimelineEntry } from "../contracts/timeline";
 import { dayOf, showDay, showMoment, showRange } from "../date-wording";
 import { type Day, daysBetween, officeDay } from "../days";
 import { counted } from "../goods";
-import { isActive, JOURNEY, type Status } from "../stages";
+import { isActive, JOURNEY, stagesReached, type Status } from "../stages";
 import { describeDispatch, describeEntry, type EntryWording } from "./news";
 import { deliveredSoFar, LATE, statusName } from "./summary";
 import type { Reader, Tracked } from "./tracked";
@@ -43,7 +43,8 @@ function linesAhead(stage: Status, shipment: Tracked, reader: Reader): string[] 
   return soFar ? [soFar, expected] : [expected];
 }
 
-function linesReached(entry: TimelineEntry, current: boolean, shipment: Tracked, reader: Reader): string[] {
+function linesReached(entry: TimelineEntry, shipment: Tracked, reader: Reader): string[] {
+  const current = entry.status === shipment.status && isActive(shipment.status);
   const moment = reader.local(entry.at);
   const days = daysBetween(dayOf(moment), dayOf(reader.local(reader.now)));
   const seals = shipment.seals.filter(({ voidedAt }) => !voidedAt).length;
@@ -62,16 +63,16 @@ function linesReached(entry: TimelineEntry, current: boolean, shipment: Tracked,
   ];
 }
 
-function reachedStep(status: Status, entry: TimelineEntry, shipment: Tracked, reader: Reader): Step {
+function reachedStep(status: Status, shipment: Tracked, lines: string[], version: number): Step {
   const current = status === shipment.status && isActive(status);
   const ended = status === "rejected" || status === "cancelled";
   return {
     status,
     title: statusName(status, shipment.depotOnly),
     state: ended ? "ended" : current ? "current" : "done",
-    lines: linesReached(entry, current, shipment, reader),
+    lines,
     news: [],
-    version: entry.version,
+    version,
   };
 }
 
@@ -80,7 +81,7 @@ export function describeTimeline(shipment: Tracked, reader: Reader): Step[] {
   const steps: Step[] = [];
   for (const entry of shipment.timeline) {
     if (entry.status) {
-      steps.push(reachedStep(entry.status, entry, shipment, reader));
+      steps.push(reachedStep(entry.status, shipment, linesReached(entry, shipment, reader), entry.version));
     } else if (!entry.withdrawnAt) {
       const moment = reader.local(entry.at);
       steps.at(-1)?.news.push({
@@ -91,9 +92,11 @@ export function describeTimeline(shipment: Tracked, reader: Reader): Step[] {
       });
     }
   }
-  const ahead = isActive(shipment.status)
-    ? JOURNEY.filter((stage) => !steps.some((step) => step.status === stage))
-    : [];
+  // An event tells of a stage a moment before its entry has been fetched.
+  for (const status of [...JOURNEY.slice(0, stagesReached(shipment.status)), shipment.status]) {
+    if (!steps.some((step) => step.status === status)) steps.push(reachedStep(status, shipment, [], 0));
+  }
+  const ahead = isActive(shipment.status) ? JOURNEY.slice(stagesReached(shipment.status)) : [];
   return [
     // Once a booking is confirmed, its wait for confirmation matters only if something happened in it.
     ...steps.filter(

@@ -1,0 +1,61 @@
+import type { Shipment, ShipmentRow } from "@ips/shared/contracts/shipments";
+import { hashKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+import { shipmentCache, useLiveState } from "./live";
+import type { ShipmentFilter, ShipmentList } from "./shipment-cache";
+
+export { shipmentKey } from "./shipment-cache";
+
+export interface Rows {
+  data: ShipmentRow[] | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  refetch: () => Promise<unknown>;
+}
+
+export interface PagedRows extends Rows {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => void;
+}
+
+const rowsAtATime = 50;
+
+/** A list loaded before the stream is ready could miss a change, and would have to be loaded again. */
+const useMayLoad = (): boolean => useLiveState() !== "connecting";
+
+/** Every shipment of the signed-in customer, newest first. */
+export function useOwnShipments(): Rows {
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    ...shipmentCache.list(),
+    enabled: useMayLoad(),
+  });
+  return { data: data?.rows, error, dataUpdatedAt, refetch };
+}
+
+/** The office's list, newest first. */
+export function useShipmentList(filter: ShipmentFilter): PagedRows {
+  const filterKey = hashKey([filter]);
+  const [asked, setAsked] = useState<{ filterKey: string; count: number; before?: ShipmentList }>();
+  const longer = asked?.filterKey === filterKey ? asked : undefined;
+  const count = longer?.count ?? rowsAtATime;
+  const { data, error, dataUpdatedAt, refetch, isPlaceholderData } = useQuery({
+    ...shipmentCache.list(filter, count),
+    enabled: useMayLoad(),
+    placeholderData: longer?.before,
+  });
+  return {
+    data: data?.rows,
+    error,
+    dataUpdatedAt,
+    refetch,
+    hasNextPage: data?.more ?? false,
+    isFetchingNextPage: isPlaceholderData,
+    fetchNextPage: () => setAsked({ filterKey, count: count + rowsAtATime, before: data }),
+  };
+}
+
+export const useShipment = (id: string): UseQueryResult<Shipment> => useQuery(shipmentCache.detail(id));
+
+/** For the shipment that a write answers with. */
+export const keepShipment = (shipment: Shipment): void => shipmentCache.keep(shipment);
