@@ -12,6 +12,8 @@ import { HandoverModule } from "./handover/handover.module";
 import { HealthModule } from "./health/health.module";
 import { Housekeeping } from "./housekeeping";
 import { withIdempotentPosts } from "./idempotency/idempotency.module";
+import { LinksModule } from "./links/links.module";
+import { LiveModule } from "./live/live.module";
 import { OfficeModule } from "./office/office.module";
 import { PaymentsModule } from "./payments/payments.module";
 import { PricesModule } from "./prices/prices.module";
@@ -33,6 +35,8 @@ import { StageTrackingModule } from "./tracking/tracking.module";
     RoutesModule,
     PricesModule,
     RecipientsModule,
+    LiveModule,
+    LinksModule,
     FilesModule,
     QuotesModule,
     PaymentsModule,

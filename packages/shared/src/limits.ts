@@ -26,6 +26,8 @@ export const LIMITS = {
   uploadsPerDay: 60,
   uploadsAtOnce: 16,
   openQuotes: 20,
+  streamsPerUser: 20,
+  streamsPerLink: 10,
   bodyBytes: 1024 * 1024,
   guessesPerAddress: 10,
   guessesPerAccount: 100,

@@ -15,10 +15,10 @@ export function recipientsOf(executor: Executor, shipmentId: string): Promise<Sh
     .orderBy(shipmentRecipients.position);
 }
 
-export function pickRecipient(
-  recipients: readonly ShipmentRecipientRow[],
+export function pickRecipient<Row extends { recipientId: string }>(
+  recipients: readonly Row[],
   recipientId: string,
-): ShipmentRecipientRow {
+): Row {
   const recipient = recipients.find((row) => row.recipientId === recipientId);
   if (!recipient) throw Refusal.notFound("recipient on this shipment");
   return recipient;
