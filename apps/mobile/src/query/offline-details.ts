@@ -1,7 +1,8 @@
 import type { Shipment, ShipmentRow } from "@ips/shared/contracts/shipments";
 import { isActive } from "@ips/shared/stages";
-import { filter, map, mergeAll, mergeMap, Observable, type Subscription, timer } from "rxjs";
+import { filter, map, mergeMap, type Subscription, timer } from "rxjs";
 import { type ShipmentCache, type ShipmentList, shipmentKey } from "./shipment-cache";
+import { whenStored } from "./when-stored";
 
 /** A container's move reaches all its owners in the same instant, so their fetches are spread out. */
 const spreadMs = 3_000;
@@ -10,7 +11,7 @@ const atOnce = 2;
 /** Keeps the detail of each of the owner's active shipments on the device, whether it was opened or not. */
 export function keepDetailsAtHand(cache: ShipmentCache, random: () => number): Subscription {
   const { client } = cache;
-  const { queryKey, queryHash } = client.defaultQueryOptions(cache.list());
+  const { queryKey } = cache.list();
   const queued = new Set<string>();
   const rows = (): ShipmentRow[] => client.getQueryData<ShipmentList>(queryKey)?.rows ?? [];
 
@@ -19,34 +20,25 @@ export function keepDetailsAtHand(cache: ShipmentCache, random: () => number): S
     return held ? held.version < row.version : isActive(row.status);
   };
 
-  const catchUp = async (id: string): Promise<void> => {
-    const stillBehind = (): boolean => rows().some((row) => row.id === id && isBehind(row));
-    // It may change again during the fetch. A failure is left for the next load of the list.
-    for (let failed = false; !failed && stillBehind();) {
-      failed = await client.fetchQuery({ ...cache.detail(id), staleTime: 0 }).then(
-        () => false,
-        () => true,
-      );
+  // It may change again during a fetch. A failure is left for the next load of the list.
+  const catchUp = async (id: string, askedFor = 0): Promise<void> => {
+    const row = rows().find((other) => other.id === id);
+    if (row && row.version > askedFor && isBehind(row)) {
+      await client.prefetchQuery({ ...cache.detail(id), staleTime: 0 });
+      return catchUp(id, row.version);
     }
     queued.delete(id);
   };
 
-  const lists = new Observable<ShipmentRow[]>((subscriber) =>
-    client.getQueryCache().subscribe((event) => {
-      const stored = event.type === "updated" && event.action.type === "success";
-      if (stored && event.query.queryHash === queryHash) subscriber.next(rows());
-    }),
-  );
-
-  return lists
+  return whenStored<ShipmentList>(client, queryKey)
     .pipe(
-      mergeAll(),
+      mergeMap((list) => list.rows),
       filter((row) => !queued.has(row.id) && isBehind(row)),
       mergeMap(({ id }) => {
         queued.add(id);
         return timer(random() * spreadMs).pipe(map(() => id));
       }),
-      mergeMap(catchUp, atOnce),
+      mergeMap((id) => catchUp(id), atOnce),
     )
     .subscribe();
 }

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
+
+export function Announcement({ text }: { text: string }): ReactElement {
+  return (
+    <Text role="log" aria-live="polite" style={styles.unseen}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden", opacity: 0 },
+});
