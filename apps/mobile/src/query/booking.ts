@@ -15,6 +15,7 @@ import { useOffice } from "./office";
 import { pricesKey, usePriceRules } from "./prices";
 import { recipientsKey, useRecipients } from "./recipients";
 import { routesKey, useRoutes } from "./routes";
+import { keepShipment } from "./shipments";
 import { useWrite } from "./use-write";
 
 export type BookingLink = Partial<Record<"routeId" | "date" | "quoteId", string>>;
@@ -43,6 +44,7 @@ export function useNewBooking(
   const book = useWrite(bookingsApi.book, {
     refreshes,
     onSuccess: (shipment) => {
+      keepShipment(shipment);
       kept.onDiscard();
       onBooked(shipment);
     },

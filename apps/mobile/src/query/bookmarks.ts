@@ -23,7 +23,8 @@ class Bookmarks {
   }
 
   advance({ id, version }: Versioned): void {
-    if (version > (this.get(id) ?? 0)) queryClient.setQueryData(this.queryKey, { ...this.all(), [id]: version });
+    if (version > (this.get(id) ?? 0))
+      queryClient.setQueryData(this.queryKey, { ...this.all(), [id]: version });
   }
 
   /** A shipment's past is not news to a device that meets it for the first time. */

@@ -14,7 +14,11 @@ const isSendersOwn = ({ status, text }: TimelineEntry): boolean =>
   status === "pending_confirmation" || (status === "cancelled" && !text);
 
 /** One alert for each change after a version, oldest first, however many entries the change made. */
-export function describeChanges(shipment: Tracked & { number: string }, afterVersion: number, reader: Reader): Alert[] {
+export function describeChanges(
+  shipment: Tracked & { number: string },
+  afterVersion: number,
+  reader: Reader,
+): Alert[] {
   const entries = shipment.timeline.filter((entry) => entry.version > afterVersion && !isSendersOwn(entry));
   const versions = [...new Set(entries.map(({ version }) => version))].sort((a, b) => a - b);
   return versions.map((version) => {

@@ -50,7 +50,12 @@ export function HomeView({ shipments, seenVersions, liveState, onOpen, onGo }: H
       <Row gap="md" align="stretch">
         {rows.map((row) => (
           <Column key={row.id} grow>
-            <ShipmentCard row={row} now={now} isNew={row.version > (seenVersions[row.id] ?? Infinity)} onOpen={onOpen} />
+            <ShipmentCard
+              row={row}
+              now={now}
+              isNew={row.version > (seenVersions[row.id] ?? Infinity)}
+              onOpen={onOpen}
+            />
           </Column>
         ))}
         {rows.length < columns && <Column grow />}

@@ -24,7 +24,11 @@ export const Shortcuts = memo(function Shortcuts({ onGo }: { onGo: (path: string
       {Object.values(shortcuts).map((shortcut) => {
         const main = shortcut === shortcuts.book;
         return (
-          <Touch key={shortcut.path} onPress={() => onGo(shortcut.path)} style={desk ? styles.wide : styles.narrow}>
+          <Touch
+            key={shortcut.path}
+            onPress={() => onGo(shortcut.path)}
+            style={desk ? styles.wide : styles.narrow}
+          >
             <View style={[styles.tile, main && styles.main]}>
               <Icon icon={shortcut.icon} size={24} tone={main ? "inverse" : "green"} />
             </View>

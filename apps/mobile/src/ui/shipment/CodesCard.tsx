@@ -18,7 +18,9 @@ export function CodesCard({ shipment }: { shipment: Shipment }): ReactElement | 
   if (!qrToken) {
     return (
       <Card title="Codes">
-        <Text tone="secondary">Your QR code and six-digit codes appear here once the office has confirmed.</Text>
+        <Text tone="secondary">
+          Your QR code and six-digit codes appear here once the office has confirmed.
+        </Text>
       </Card>
     );
   }
@@ -33,7 +35,11 @@ export function CodesCard({ shipment }: { shipment: Shipment }): ReactElement | 
         </Text>
       </Column>
       {status === "booking_confirmed" && collectionCode ? (
-        <MaskedCode name="collection code" code={collectionCode} advice="Give it to the driver as your goods are collected." />
+        <MaskedCode
+          name="collection code"
+          code={collectionCode}
+          advice="Give it to the driver as your goods are collected."
+        />
       ) : null}
       {recipients.map(({ recipientId, name, deliveryCode, deliveredAt }) =>
         deliveryCode && !deliveredAt ? (

@@ -25,12 +25,18 @@ interface RecipientPartProps extends LinkCalls {
 }
 
 function OwnStage({ shipment, recipient }: Omit<RecipientPartProps, keyof LinkCalls>): ReactElement | null {
-  if (recipient.deliveredAt) return <Chip label={`Delivered ${showMoment(new Date(recipient.deliveredAt))}`} />;
+  if (recipient.deliveredAt)
+    return <Chip label={`Delivered ${showMoment(new Date(recipient.deliveredAt))}`} />;
   if (shipment.status !== "out_for_delivery") return null;
   return <StageChip status={recipientStatus(shipment.status, recipient)} depotOnly={recipient.depotPickup} />;
 }
 
-export function RecipientPart({ shipment, recipient, onAddLink, onWithdrawLink }: RecipientPartProps): ReactElement {
+export function RecipientPart({
+  shipment,
+  recipient,
+  onAddLink,
+  onWithdrawLink,
+}: RecipientPartProps): ReactElement {
   const [dialog, setDialog] = useState<"share" | "withdraw">();
   const close = (): void => setDialog(undefined);
   const { name, city, items, depotPickup } = recipient;
@@ -81,7 +87,13 @@ export function RecipientPart({ shipment, recipient, onAddLink, onWithdrawLink }
         </Row>
       )}
       {dialog === "share" && (
-        <ShareDialog shipment={shipment} recipient={recipient} link={links[0]} onAddLink={onAddLink} onClose={close} />
+        <ShareDialog
+          shipment={shipment}
+          recipient={recipient}
+          link={links[0]}
+          onAddLink={onAddLink}
+          onClose={close}
+        />
       )}
       {dialog === "withdraw" && (
         <ConfirmDialog

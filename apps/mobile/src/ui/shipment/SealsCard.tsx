@@ -8,7 +8,11 @@ import { Card } from "../Card";
 import { ListRow } from "../ListRow";
 import { Text } from "../Text";
 
-export function SealsCard({ shipment: { seals, sealRequested, status } }: { shipment: Shipment }): ReactElement | null {
+export function SealsCard({
+  shipment: { seals, sealRequested, status },
+}: {
+  shipment: Shipment;
+}): ReactElement | null {
   if (seals.length === 0 && !sealRequested) return null;
   return (
     <Card title="Seals">

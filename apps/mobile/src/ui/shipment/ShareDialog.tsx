@@ -17,7 +17,13 @@ interface ShareDialogProps {
   onClose: () => void;
 }
 
-export function ShareDialog({ shipment, recipient, link, onAddLink, onClose }: ShareDialogProps): ReactElement {
+export function ShareDialog({
+  shipment,
+  recipient,
+  link,
+  onAddLink,
+  onClose,
+}: ShareDialogProps): ReactElement {
   const [withCode, setWithCode] = useState(false);
   const reader = deviceReader(useNow());
   const messageWith = (url: string): string => shareMessage(shipment, recipient, { url, withCode }, reader);
