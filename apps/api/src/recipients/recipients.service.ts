@@ -7,7 +7,7 @@ import {
 import { LIMITS } from "@ips/shared/limits";
 import { ACTIVE_STATUSES } from "@ips/shared/stages";
 import { Injectable } from "@nestjs/common";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { v7 } from "uuid";
 import { AccountsService } from "../accounts/accounts.service";
 import { Database, type Tx } from "../adapters/database/database";
@@ -18,6 +18,11 @@ import { shipmentRecipients, shipments } from "../shipments/shipments.tables";
 import { progress } from "../tracking/tracking.tables";
 import { settleDestination } from "./destination";
 import { recipients } from "./recipients.tables";
+
+const NOT_SAVED = "One of these recipients is not in your saved list. Choose again.";
+
+const owned = (ownerId: string, ids: readonly string[]): SQL | undefined =>
+  and(eq(recipients.ownerId, ownerId), inArray(recipients.id, ids));
 
 @Injectable()
 export class RecipientsService {
@@ -55,7 +60,7 @@ export class RecipientsService {
 
   edit(ownerId: string, id: string, patch: RecipientPatch): Promise<Recipient> {
     return this.database.transaction(async (tx) => {
-      const saved = one(await this.hold(tx, ownerId, [id], "update"));
+      const saved = await this.lock(tx, ownerId, id);
       const input = parseOrRefuse(recipientInputSchema, { ...saved, ...patch });
       const details = settleDestination(input, await this.office.read(tx));
       return one(await tx.update(recipients).set(details).where(eq(recipients.id, id)).returning());
@@ -65,7 +70,7 @@ export class RecipientsService {
   remove(ownerId: string, id: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       // The lock waits for a booking in flight, so the look-up below sees it.
-      const { name } = one(await this.hold(tx, ownerId, [id], "update"));
+      const { name } = await this.lock(tx, ownerId, id);
       const [active] = await tx
         .select({ number: shipments.number })
         .from(shipmentRecipients)
@@ -82,25 +87,22 @@ export class RecipientsService {
   }
 
   /** The recipients, in the order asked. None can be edited or deleted until `tx` ends. */
-  holdForBooking(tx: Tx, ownerId: string, ids: readonly string[]): Promise<Recipient[]> {
-    return this.hold(tx, ownerId, ids, "share");
-  }
-
-  private async hold(
-    tx: Tx,
-    ownerId: string,
-    ids: readonly string[],
-    lock: "share" | "update",
-  ): Promise<Recipient[]> {
-    const rows = await tx
-      .select()
-      .from(recipients)
-      .where(and(eq(recipients.ownerId, ownerId), inArray(recipients.id, ids)))
-      .for(lock);
+  async holdForBooking(tx: Tx, ownerId: string, ids: readonly string[]): Promise<Recipient[]> {
+    const rows = await tx.select().from(recipients).where(owned(ownerId, ids)).for("share");
     return ids.map((id) => {
       const recipient = rows.find((row) => row.id === id.toLowerCase());
-      if (!recipient) throw Refusal.notFound("recipient");
+      if (!recipient) throw new Refusal(404, "not_found", NOT_SAVED, { fields: { items: NOT_SAVED } });
       return recipient;
     });
+  }
+
+  private async lock(tx: Tx, ownerId: string, id: string): Promise<Recipient> {
+    const [recipient] = await tx
+      .select()
+      .from(recipients)
+      .where(owned(ownerId, [id]))
+      .for("update");
+    if (!recipient) throw Refusal.notFound("recipient");
+    return recipient;
   }
 }

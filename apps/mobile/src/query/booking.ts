@@ -1,4 +1,5 @@
 import type { Office } from "@ips/shared/contracts/office";
+import type { Quote } from "@ips/shared/contracts/quotes";
 import type { Recipient, RecipientInput } from "@ips/shared/contracts/recipients";
 import type { Route } from "@ips/shared/contracts/routes";
 import type { Shipment } from "@ips/shared/contracts/shipments";
@@ -13,6 +14,7 @@ import type { BookingCalls } from "../booking/use-stepper";
 import { type KeptDraft, useKeptDraft } from "./booking-draft";
 import { useOffice } from "./office";
 import { pricesKey, usePriceRules } from "./prices";
+import { quotesKey, useQuote } from "./quotes";
 import { recipientsKey, useRecipients } from "./recipients";
 import { routesKey, useRoutes } from "./routes";
 import { keepShipment } from "./shipments";
@@ -22,6 +24,7 @@ export type BookingLink = Partial<Record<"routeId" | "date" | "quoteId", string>
 
 interface NewBooking extends KeptDraft, BookingCalls {
   facts: Facts;
+  quote: Quote | undefined;
   routes: UseQueryResult<Route[]> | null;
   recipients: UseQueryResult<Recipient[]>;
   office: UseQueryResult<Office>;
@@ -34,12 +37,16 @@ export function useNewBooking(
 ): NewBooking {
   const profile = useProfile();
   const linked = daySchema.safeParse(date).success ? { routeId, collectionDate: date } : {};
-  const kept = useKeptDraft(quoteId ?? "priced", newDraft(profile), linked);
+  const quote = useQuote(quoteId).data;
+  // The profile's town would be wrong for a quote from another postcode.
+  const place =
+    quote && quote.postcode !== profile.postcode ? { postcode: quote.postcode, city: null } : profile;
+  const kept = useKeptDraft(quoteId ?? "priced", newDraft(place), linked);
   const postcode = readPostcode(kept.draft.postcode, profile.country);
   const routes = useRoutes(postcode?.whole ? { postcode: postcode.prefixes[0] } : null);
   const rules = usePriceRules().data?.filter((rule) => rule.currency === profile.currency);
   const { recipients, onSave } = useRecipients();
-  const refreshes = [routesKey, pricesKey, recipientsKey];
+  const refreshes = [routesKey, pricesKey, recipientsKey, quotesKey];
   const price = useWrite(bookingsApi.price, { refreshes });
   const book = useWrite(bookingsApi.book, {
     refreshes,
@@ -51,6 +58,7 @@ export function useNewBooking(
   });
   return {
     ...kept,
+    quote,
     facts: {
       country: profile.country,
       quoted: Boolean(quoteId),

@@ -1,3 +1,4 @@
+import type { Quote } from "@ips/shared/contracts/quotes";
 import { showMoney } from "@ips/shared/money";
 import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback } from "react";
@@ -12,6 +13,7 @@ import { Screen } from "../Screen";
 import { Text } from "../Text";
 import { CollectionStep } from "./CollectionStep";
 import { ItemsStep } from "./ItemsStep";
+import { QuoteBanner } from "./QuoteBanner";
 import { type RecipientChoices, RecipientsStep } from "./RecipientsStep";
 import { ReviewStep } from "./ReviewStep";
 import { SealsStep } from "./SealsStep";
@@ -19,6 +21,7 @@ import type { StepProps } from "./step-props";
 
 interface BookingViewProps extends StepProps, BookingCalls, RecipientChoices {
   routes: Loadable<unknown> | null;
+  quote: Quote | undefined;
   resumed: boolean;
   onDiscard: () => void;
   onGetQuote: () => void;
@@ -49,7 +52,7 @@ function PriceChange({ pricing, earlierTotal }: Priced): ReactElement | null {
 }
 
 export function BookingView(props: BookingViewProps): ReactElement {
-  const { draft, facts, resumed, onDiscard } = props;
+  const { draft, facts, quote, resumed, onDiscard, onGetQuote } = props;
   const { step, priced, problems, refusal, busy, forward, back } = useStepper(draft, facts, props);
   useAndroidBack(back);
   const marked = problems.street ?? problems.postcode;
@@ -72,6 +75,7 @@ export function BookingView(props: BookingViewProps): ReactElement {
         <Text variant="heading">{step}</Text>
         <Text variant="caption" tone="secondary">{`Step ${STEPS.indexOf(step) + 1} of ${STEPS.length}`}</Text>
       </Row>
+      {step === "Items" && quote && <QuoteBanner quote={quote} onGetQuote={onGetQuote} />}
       {step === "Items" && resumed && (
         <Callout message="We kept the booking that you started.">
           <Button label="Start again" variant="secondary" compact onPress={onDiscard} />

@@ -49,7 +49,7 @@ export function ReviewStep({ priced, facts }: { priced: Priced; facts: Facts }):
               ? `Collection on ${showDay(booking.collectionDate)}`
               : "Collection date to be agreed"
           }
-          detail={`${booking.collectionAddress}, ${readPostcode(booking.collectionPostcode, facts.country)?.text}`}
+          detail={`${booking.collectionAddress}\n${readPostcode(booking.collectionPostcode, facts.country)?.text}`}
         />
         {facts.chosen.map((recipient) => (
           <Column key={recipient.id} gap="sm" role="group" aria-label={recipient.name}>

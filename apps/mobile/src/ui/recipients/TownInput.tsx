@@ -29,7 +29,7 @@ export function TownInput({ covered, ...input }: TownInputProps): ReactElement {
           {likely.map((each) => (
             <Button
               key={each}
-              label={each}
+              label={`Did you mean ${each}?`}
               variant="secondary"
               compact
               onPress={() => input.onChange(each)}

@@ -19,14 +19,8 @@ export function DepotsCard({ form }: { form: SchemaForm<TypedSettings, Office> }
       <Text tone="secondary">Recipients outside the covered towns collect from one of these.</Text>
       {fields.map(({ id }, index) => (
         <Column key={id} role="group" aria-label={`Depot ${index + 1}`}>
-          <Row align="flex-start">
-            <Column grow>
-              <TextField form={form} name={`depots.${index}.name`} label="Depot name" kind="name" />
-            </Column>
-            <Column grow>
-              <TextField form={form} name={`depots.${index}.city`} label="City" kind="name" />
-            </Column>
-          </Row>
+          <TextField form={form} name={`depots.${index}.name`} label="Depot name" kind="name" />
+          <TextField form={form} name={`depots.${index}.city`} label="City" kind="name" />
           <TextField form={form} name={`depots.${index}.address`} label="Depot address" />
           <Row>
             <Button
