@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// The QR decoder of the web build.
+config.resolver.assetExts.push("wasm");
+
 // zod re-exports its messages in some fifty languages, and Metro would bundle them all.
 config.resolver.resolveRequest = (context, name, platform) =>
   /^\.\.\/locales\/index\.c?js$/.test(name) && /[\\/]zod[\\/]/.test(context.originModulePath)

@@ -47,13 +47,18 @@ export class HttpClient {
     const key = this.unsettled.get(submission) ?? this.options.newKey();
     this.unsettled.set(submission, key);
     try {
-      const answer = await this.json<T>({ method: "POST", path, body, headers: { "Idempotency-Key": key } });
+      const answer = await this.postWithKey<T>(path, body, key);
       this.unsettled.delete(submission);
       return answer;
     } catch (error) {
       if (error instanceof RequestFailure && !error.transient) this.unsettled.delete(submission);
       throw error;
     }
+  }
+
+  /** For a submission whose key its caller keeps, so that a retry is still one after the app restarts. */
+  postWithKey<T>(path: string, body: object, key: string): Promise<T> {
+    return this.json({ method: "POST", path, body, headers: { "Idempotency-Key": key } });
   }
 
   put<T>(path: string, body: object): Promise<T> {
