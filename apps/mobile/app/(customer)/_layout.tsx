@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { RoleLayout } from "../../src/navigation/guards";
 import { openShipment } from "../../src/navigation/open-shipment";
+import { DocumentKeeper } from "../../src/query/documents";
 import { ShipmentStream } from "../../src/query/live";
 import { useOwnTracking } from "../../src/query/own-tracking";
 import { Announcement } from "../../src/ui/Announcement";
@@ -14,6 +15,7 @@ export default function CustomerLayout(): ReactElement {
     <RoleLayout role="customer">
       <Tracking />
       <ShipmentStream />
+      <DocumentKeeper />
     </RoleLayout>
   );
 }

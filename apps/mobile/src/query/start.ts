@@ -1,6 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { onSignOut, sessions } from "../auth/sessions";
+import { forgetFiles } from "../files/device-files";
 import { watchConnection } from "../net/connection";
 import { keepAppOffline } from "../net/keep-app-offline";
 import { queryClient } from "./client";
@@ -15,6 +16,7 @@ export async function startData(): Promise<void> {
   const cache = new OfflineCache(queryClient, () => sessions.current?.profile.id);
   await cache.start();
   onSignOut(() => cache.wipe());
+  onSignOut(forgetFiles);
   AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
     if (state !== "active") cache.flush();

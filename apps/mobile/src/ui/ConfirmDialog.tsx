@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Button } from "./Button";
 import { Callout } from "./Callout";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
+import { useAttempt } from "./use-attempt";
 
 export interface ConfirmDialogProps {
   title: string;
@@ -28,18 +29,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
     onClose,
     children,
   } = props;
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<string>();
-  const confirm = async (): Promise<void> => {
-    setBusy(true);
-    try {
+  const { busy, failure, attempt } = useAttempt();
+  const confirm = (): Promise<void> =>
+    attempt(async () => {
       await onConfirm();
       onClose();
-    } catch (error) {
-      setFailure((error as Error).message);
-    }
-    setBusy(false);
-  };
+    });
   return (
     <Dialog title={title} onClose={onClose}>
       {message ? <Text tone="secondary">{message}</Text> : null}

@@ -1,0 +1,52 @@
+import type { ProofToReview } from "@ips/shared/contracts/files";
+import { showMoment } from "@ips/shared/date-wording";
+import { showMoney } from "@ips/shared/money";
+import Receipt from "lucide-react-native/icons/receipt";
+import type { ReactElement } from "react";
+import { Card } from "../Card";
+import { EmptyState } from "../EmptyState";
+import { ListRow } from "../ListRow";
+import type { LoadableList } from "../Loaded";
+import { ListScreen } from "../Screen";
+import { Text } from "../Text";
+import { ProofReview } from "./ProofReview";
+import type { Review } from "./ReviewDialog";
+
+export function ProofQueueView({
+  proofs,
+  review,
+}: {
+  proofs: LoadableList<ProofToReview>;
+  review: Review;
+}): ReactElement {
+  return (
+    <ListScreen
+      title="Payment review"
+      query={proofs}
+      keyOf={({ shipmentId }) => shipmentId}
+      renderItem={(proof) => (
+        <Card onPress={() => review.onShow(proof)}>
+          <ListRow
+            icon={Receipt}
+            title={`${proof.number} · ${proof.customerName}`}
+            detail={`Sent ${showMoment(new Date(proof.uploadedAt))}`}
+            right={
+              <Text variant="strong" tabular>
+                {showMoney(proof.total, proof.currency)}
+              </Text>
+            }
+          />
+        </Card>
+      )}
+      empty={
+        <EmptyState
+          icon={Receipt}
+          title="No proofs to review"
+          message="A proof appears here as soon as a customer uploads it."
+        />
+      }
+    >
+      <ProofReview {...review} />
+    </ListScreen>
+  );
+}
