@@ -18,7 +18,7 @@ const unused = [
 const external = [...installed, ...unused];
 
 export default defineConfig({
-  input: { ips: "src/cli/ips.ts" },
+  input: { ips: "src/cli/ips.ts", demo: "src/demo/demo.ts" },
   platform: "node",
   external: (id) => external.some((name) => id === name || id.startsWith(`${name}/`)),
   output: { dir: `${dist}/bin`, cleanDir: true, keepNames: true },
