@@ -20,6 +20,7 @@ const external = [...installed, ...unused];
 export default defineConfig({
   input: { ips: "src/cli/ips.ts", demo: "src/demo/demo.ts" },
   platform: "node",
+  checks: { bundlerTimings: false },
   external: (id) => external.some((name) => id === name || id.startsWith(`${name}/`)),
   output: { dir: `${dist}/bin`, cleanDir: true, keepNames: true },
   plugins: [

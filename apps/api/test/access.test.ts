@@ -7,7 +7,7 @@ const api = useApi();
 // Kept apart from the routes' own declarations, so that a change to either shows here.
 const WHO_MAY = {
   "anyone customer staff agent": `
-    GET /, GET /health, GET /openapi.json, GET /t/:token,
+    GET /, GET /health, GET /openapi.json, GET /t/:token, GET /t/:token/stream,
     POST /auth/signup, POST /auth/signin, POST /auth/refresh, POST /auth/signout, POST /auth/reset-password`,
   "customer staff agent": `
     GET /me, PATCH /me, POST /me/password, POST /me/deletion-request, GET /office, GET /routes, GET /price-rules`,

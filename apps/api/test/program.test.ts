@@ -5,7 +5,7 @@ import { join } from "node:path";
 import supertest from "supertest";
 import { expect, test, vi } from "vitest";
 import { PASSWORD } from "./support/api";
-import { addStaff, emptyStore, ips, scratchFolder, serve } from "./support/program";
+import { addStaff, emptyStore, ips, officeOn, scratchFolder, serve } from "./support/program";
 
 vi.setConfig({ testTimeout: 180_000 });
 
@@ -46,18 +46,22 @@ test("the embedded store keeps every acknowledged change through kill -9, and ad
   expect((await (await second.signIn()).get("/me")).body.name).toBe("Name 20");
 });
 
-test("a backup taken while serving restores into an empty store, and into no other", async () => {
+test("a delivered shipment, backed up while serving, restores into an empty store and into no other", async () => {
   const source = { DATA_DIR: scratchFolder() };
   const running = await serve(source);
   expect(await addStaff(source)).toMatchObject({ status: 0 });
   expect((await addStaff(source)).output).toContain("already an account");
+  const office = await officeOn(running);
+  const shipment = await office.shipmentAt("delivered");
+  expect(shipment.status).toBe("delivered");
+  const notePath = `/files/${shipment.documents.find(({ kind }) => kind === "delivery_note").fileKey}`;
+  const note = await office.customer.get(notePath).responseType("blob").expect("Content-Type", /pdf/);
   const file = join(scratchFolder(), "office.backup");
   expect(await ips(["backup", file], source)).toEqual({
     status: 0,
     output: expect.stringContaining("(100%)"),
   });
   expect((await ips(["backup", file], source)).output).toContain("already exists");
-  const profile = (await (await running.signIn()).get("/me")).body;
 
   const untouched = join(scratchFolder(), "store");
   writeFileSync(`${file}.cut`, readFileSync(file).subarray(0, -6));
@@ -70,7 +74,9 @@ test("a backup taken while serving restores into an empty store, and into no oth
     status: 1,
     output: expect.stringContaining("holds data"),
   });
-  await (await (await serve(target)).signIn()).get("/me").expect(200, profile);
+  const customer = await (await serve(target)).signIn("sender@example.com");
+  expect(await office.read(shipment, customer)).toEqual(shipment);
+  expect((await customer.get(notePath).responseType("blob")).body).toEqual(note.body);
 });
 
 test("it serves the web app, logs nothing personal, and finishes a call in flight on SIGTERM", async () => {

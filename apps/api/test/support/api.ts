@@ -15,7 +15,7 @@ export const PASSWORD = "a sample password";
 
 const ROOMY = { PORT: "0", LOG_LEVEL: "error", CALLS_PER_MINUTE: "1000000", SIGNUPS_PER_HOUR: "1000000" };
 
-function callsTo(api: TestApi, token?: () => string) {
+export function callsTo(api: { url: string }, token?: () => string) {
   const call = (method) => (path: string, body?: object | string) => {
     const request = supertest(api.url)[method](path);
     if (token) request.auth(token(), { type: "bearer" });

@@ -5,7 +5,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
-import { PASSWORD } from "./api";
+import { Clock } from "../../src/adapters/clock/clock";
+import { callsTo, PASSWORD } from "./api";
+import { ok, TestOffice } from "./office";
 import { freshDatabase, onPostgres } from "./stores";
 
 /** The checkout's build, or an installed copy named by IPS_PROGRAM. */
@@ -65,7 +67,21 @@ export async function serve(settings: object) {
       .post("/auth/signin")
       .send({ email, password: PASSWORD })
       .expect(200);
-    return supertest.agent(url).auth(body.accessToken, { type: "bearer" });
+    return callsTo({ url }, () => body.accessToken);
   };
   return Object.assign(run, { url, signIn });
+}
+
+/** An office worked through a running program, whose staff account has been added. */
+export async function officeOn(server: Awaited<ReturnType<typeof serve>>) {
+  const person = { password: PASSWORD, name: "Sample Person", phone: "07400 123456", country: "GB" };
+  const staff = await server.signIn();
+  await ok(staff.post("/users", { ...person, role: "agent", email: "agent@example.com" }));
+  await ok(callsTo(server).post("/auth/signup", { ...person, email: "sender@example.com" }));
+  return new TestOffice({
+    clock: new Clock(),
+    staff: () => staff,
+    agent: () => server.signIn("agent@example.com"),
+    customer: () => server.signIn("sender@example.com"),
+  }).open();
 }
