@@ -19,6 +19,15 @@ export const STAFF_ROW_COLUMNS = `${ROW_COLUMNS},
   (select number from containers where id = s.container_id) as "containerNumber",
   s.collection_postcode as "collectionPostcode"`;
 
+const newestBefore = (columns: string, condition: string): string =>
+  `select ${columns} from ${ROW_TABLES} where s.id < $1${condition} order by s.id desc limit $2`;
+
+/** Parameters: the id to start below, how many, the owner. */
+export const OWNERS_ROWS = newestBefore(ROW_COLUMNS, " and s.owner_id = $3");
+
+/** Parameters: the id to start below, how many. */
+export const EVERYONES_ROWS = newestBefore(STAFF_ROW_COLUMNS, "");
+
 export interface StoredWindow {
   windowFrom: Day | null;
   windowTo: Day | null;

@@ -11,14 +11,19 @@ import { PublicAddress } from "../config/public-address";
 import { linkUrl } from "../links/link-url";
 import type { Viewer } from "../tracking/hold";
 import { OWNER_DETAIL, STAFF_DETAIL } from "./detail-query";
-import { ROW_COLUMNS, ROW_TABLES, STAFF_ROW_COLUMNS, type Stored, withWindow } from "./row-query";
+import {
+  EVERYONES_ROWS,
+  OWNERS_ROWS,
+  ROW_COLUMNS,
+  ROW_TABLES,
+  STAFF_ROW_COLUMNS,
+  type Stored,
+  withWindow,
+} from "./row-query";
 import { searchConditions } from "./search";
 
 type Query<Row> = (...values: unknown[]) => Promise<Row[]>;
 type OwnersShipment = Omit<Stored<Shipment>, "links"> & { links: (Omit<Link, "url"> & { token: string })[] };
-
-const newestBefore = (columns: string, condition: string): string =>
-  `select ${columns} from ${ROW_TABLES} where s.id < $1${condition} order by s.id desc limit $2`;
 
 /** Reads shipments as a viewer may see them: the owner's own with their codes, or any for staff, without. */
 @Injectable()
@@ -33,8 +38,8 @@ export class ShipmentReader {
     private readonly clock: Clock,
     private readonly address: PublicAddress,
   ) {
-    this.ownersRows = database.prepare("owners_rows", newestBefore(ROW_COLUMNS, " and s.owner_id = $3"));
-    this.everyonesRows = database.prepare("everyones_rows", newestBefore(STAFF_ROW_COLUMNS, ""));
+    this.ownersRows = database.prepare("owners_rows", OWNERS_ROWS);
+    this.everyonesRows = database.prepare("everyones_rows", EVERYONES_ROWS);
     this.ownersDetail = database.prepare("owners_detail", OWNER_DETAIL);
     this.staffDetail = database.prepare("staff_detail", STAFF_DETAIL);
   }
