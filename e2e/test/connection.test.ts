@@ -117,10 +117,10 @@ test("the app opens though its font never comes", async ({ page }) => {
 });
 
 test("a screen whose code does not arrive offers Retry", async ({ page }) => {
-  await page.route("**/sign-in-*.js", (route) => route.abort());
-  await page.goto("/app/sign-in");
+  await page.route("**/sign-up-*.js", (route) => route.abort());
+  await page.goto("/app/sign-up");
   await expect(page.getByText("This screen could not open")).toBeVisible();
   await page.unrouteAll();
   await button(page, "Retry").click();
-  await expect(button(page, "Sign in")).toBeVisible();
+  await expect(button(page, "Sign up")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { color } from "@ips/shared/tokens";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { Crashed } from "../ui/Crashed";
 
 const contentStyle = { backgroundColor: color.page };
 
@@ -8,6 +9,7 @@ const contentStyle = { backgroundColor: color.page };
 export function Screens({ slides }: { slides: (routeName: string) => boolean }): ReactElement {
   return (
     <Stack
+      unstable_screenErrorBoundary={Crashed}
       screenOptions={({ route }) => ({
         headerShown: false,
         contentStyle,

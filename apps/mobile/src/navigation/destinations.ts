@@ -5,7 +5,7 @@ import FastForward from "lucide-react-native/icons/fast-forward";
 import House from "lucide-react-native/icons/house";
 import LayoutDashboard from "lucide-react-native/icons/layout-dashboard";
 import Package from "lucide-react-native/icons/package";
-import Receipt from "lucide-react-native/icons/receipt";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Route from "lucide-react-native/icons/route";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Settings from "lucide-react-native/icons/settings";
@@ -30,7 +30,7 @@ export const destinations: Record<Profile["role"], [Destination, ...Destination[
     { path: "/office/moves", label: "Stage update", icon: FastForward },
     { path: "/office/handover", label: "Handover", icon: ScanLine },
     { path: "/office/quotes", label: "Quotes", icon: Tag },
-    { path: "/office/proofs", label: "Payments", icon: Receipt },
+    { path: "/office/proofs", label: "Payments", icon: ReceiptText },
     { path: "/office/deletions", label: "Deletions", icon: UserX },
     { path: "/office/routes", label: "Routes", icon: Route },
     { path: "/office/prices", label: "Prices", icon: Banknote },
