@@ -19,7 +19,8 @@ export interface PagedRows extends Rows {
   fetchNextPage: () => void;
 }
 
-const rowsAtATime = 50;
+// Show more loads the list again from the top, so it doubles the length.
+const firstRows = 50;
 
 /** A list loaded before the stream is ready could miss a change, and would have to be loaded again. */
 const useMayLoad = (): boolean => useLiveState() !== "connecting";
@@ -38,7 +39,7 @@ export function useShipmentList(filter: ShipmentFilter): PagedRows {
   const filterKey = hashKey([filter]);
   const [asked, setAsked] = useState<{ filterKey: string; count: number; before?: ShipmentList }>();
   const longer = asked?.filterKey === filterKey ? asked : undefined;
-  const count = longer?.count ?? rowsAtATime;
+  const count = longer?.count ?? firstRows;
   const { data, error, dataUpdatedAt, refetch, isPlaceholderData } = useQuery({
     ...shipmentCache.list(filter, count),
     enabled: useMayLoad(),
@@ -51,7 +52,7 @@ export function useShipmentList(filter: ShipmentFilter): PagedRows {
     refetch,
     hasNextPage: data?.more ?? false,
     isFetchingNextPage: isPlaceholderData,
-    fetchNextPage: () => setAsked({ filterKey, count: count + rowsAtATime, before: data }),
+    fetchNextPage: () => setAsked({ filterKey, count: count * 2, before: data }),
   };
 }
 

@@ -23,3 +23,8 @@ export function useWrite<Input = void, Answer = unknown>(
     },
   });
 }
+
+/** Makes writes of several calls that all refresh the same queries. */
+export function useWrites(refreshes: QueryKey[]): (send: () => Promise<unknown>) => Promise<unknown> {
+  return useWrite((send: () => Promise<unknown>) => send(), { refreshes }).mutateAsync;
+}

@@ -20,6 +20,9 @@ export interface LoadableList<Item> extends Loadable<Item[]> {
   fetchNextPage?: () => unknown;
 }
 
+/** Data that needs no loading. */
+export const atHand = <Data,>(data: Data): Loadable<Data> => ({ data, error: null, refetch: () => data });
+
 interface LoadedProps<Data> {
   query: Loadable<Data>;
   skeleton?: ReactNode;

@@ -53,18 +53,25 @@ interface ListScreenProps<Item> extends ScrollingProps {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
+  /** Stays in view above the list. */
+  pinned?: ReactNode;
+  /** Rows that touch, as in a table. Few are drawn at once, since one change may redraw them all. */
+  dense?: boolean;
   /** Dialogs. */
   children?: ReactNode;
 }
 
 /** A long list, drawn only where it is in view, with its loading, error and empty states. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
-  const { query, keyOf, renderItem, header, empty, skeleton, children, ...frame } = props;
+  const { query, keyOf, renderItem, header, empty, skeleton, pinned, dense, children, ...frame } = props;
+  const gutters = useGutters(frame.width);
   const scrolling = useScrolling({ onRefresh: () => query.refetch(), ...frame });
   return (
     <ScreenFrame updatedAt={query.dataUpdatedAt} {...frame}>
+      {pinned ? <Column style={gutters}>{pinned}</Column> : null}
       <FlatList
         {...scrolling}
+        {...(dense && { contentContainerStyle: [gutters, styles.dense], windowSize: 3 })}
         data={query.data}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
@@ -76,6 +83,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
             </Loaded>
           </Column>
         }
+        ListFooterComponentStyle={dense && styles.underRows}
         ListFooterComponent={<LoadMore query={query} />}
       />
       {children}
@@ -84,5 +92,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  dense: { paddingBottom: space.xl },
+  underRows: { paddingTop: space.md },
   content: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xl },
 });

@@ -45,7 +45,7 @@ export function describeHeadline(shipment: Tracked, reader: Reader, place?: stri
   return { caption: `${stage} · ${expected}`, title: showRange(window, "long"), late: false };
 }
 
-function describeWhen(row: ShipmentRow, reader: Reader): string | null {
+export function describeWhen(row: ShipmentRow, reader: Reader): string | null {
   if (row.deliveredAt) return `delivered ${showDayAndYear(dayOf(reader.local(row.deliveredAt)))}`;
   if (UNCOLLECTED_STATUSES.includes(row.status)) {
     return row.collectionDate ? `collection ${showDay(row.collectionDate)}` : "collection to be arranged";

@@ -6,8 +6,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { ConfirmDialog } from "../ConfirmDialog";
-import { Column } from "../Layout";
-import { Text } from "../Text";
+import { Fact } from "../Fact";
 
 interface BookingCardProps {
   shipment: Shipment;
@@ -25,12 +24,7 @@ export function BookingCard({ shipment, onCancel }: BookingCardProps): ReactElem
   return (
     <Card title="Booking">
       {Object.entries(facts).map(([label, value]) => (
-        <Column key={label} gap="none" accessible>
-          <Text variant="caption" tone="secondary">
-            {label}
-          </Text>
-          <Text>{value}</Text>
-        </Column>
+        <Fact key={label} label={label} value={value} />
       ))}
       {moveFor(shipment.status, "customer", "cancel") && (
         <Button label="Cancel booking" variant="danger" needsConnection onPress={() => setAsking(true)} />
