@@ -246,13 +246,14 @@ test("a quote is booked at its price, with no route and no price rule", async ({
   });
 });
 
-test("a quote that the server refuses at Submit says Quote expired", async ({ server, open }) => {
+test("a quote that lapses between Review and Submit says Quote expired", async ({
+  emptyServer: server,
+  open,
+}) => {
   const { staff, sender } = await setUp(server);
   const page = await open(sender, `/book?quoteId=${(await answeredQuote(staff, sender)).id}`);
   await reviewQuote(page);
-  // The built server's clock cannot be moved, so its refusal is played back.
-  const json = { code: "quote_expired", message: "Quote expired" };
-  await page.route(`${server.url}/shipments`, (call) => call.fulfill({ status: 409, json }));
+  await server.skipAhead(5 * 86_400_000);
   await button(page, "Submit").click();
   await expect(alert(page, "Quote expired")).toBeVisible();
 });

@@ -5,11 +5,12 @@ import { Clock } from "./adapters/clock/clock";
 import { Database } from "./adapters/database/database";
 import { sessions, throttles } from "./auth/auth.tables";
 import { describeError, log } from "./common/log";
+import { files } from "./files/files.tables";
 import { storedAnswers } from "./idempotency/idempotency.tables";
 
 const EVERY_MS = 10 * 60_000;
 
-/** Deletes rows that have run out. Their readers check the time themselves, so this only frees space. */
+/** Frees the space of rows that have run out, and of uploads that were never attached to anything. */
 @Injectable()
 export class Housekeeping implements OnModuleInit, OnModuleDestroy {
   private timer?: NodeJS.Timeout;
@@ -31,7 +32,7 @@ export class Housekeeping implements OnModuleInit, OnModuleDestroy {
 
   async sweep(): Promise<void> {
     const now = this.clock.now();
-    for (const table of [sessions, passwordResets, storedAnswers]) {
+    for (const table of [sessions, passwordResets, storedAnswers, files]) {
       await this.database.orm.delete(table).where(lte(table.expiresAt, now));
     }
     await this.database.orm.delete(throttles).where(lte(throttles.resetsAt, now));

@@ -112,6 +112,16 @@ export async function startServer() {
         running = await serve({ ...env, PORT: new URL(url).port });
       }
     },
+    /** Starts the server again with its clock this far ahead, and so ends every access token. For `emptyServer` only. */
+    async skipAhead(ms: number) {
+      await running.stop();
+      const shift = `const now = Date.now; Date.now = () => now() + ${ms};
+        globalThis.Date = new Proxy(Date, {
+          construct: (Real, given, target) => Reflect.construct(Real, given.length ? given : [Real.now()], target),
+        });`;
+      const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(shift)}`;
+      running = await serve({ ...env, NODE_OPTIONS, PORT: new URL(url).port });
+    },
     async close() {
       await running.stop();
       rmSync(dataDir, { recursive: true, force: true });

@@ -11,7 +11,7 @@ import { Decimal } from "decimal.js";
 import type { Column, Paper, Passage, Table } from "./paper";
 
 const GOODS: Column = { heading: "Goods" };
-const QUANTITY: Column = { heading: "Quantity", width: 64, figures: true };
+const QUANTITY: Column = { heading: "Quantity", width: 48, figures: true };
 
 const passage = (heading: string, ...lines: (string | null | undefined)[]): Passage => ({
   heading,
@@ -38,8 +38,8 @@ function charges({ recipients, quoteId, sealRequested, currency, total }: Shipme
     columns: [
       GOODS,
       QUANTITY,
-      { heading: "Each", width: 90, figures: true },
-      { heading: "Amount", width: 110, figures: true },
+      { heading: "Each", width: 80, figures: true },
+      { heading: "Amount", width: 100, figures: true },
     ],
     rows: [
       ...items.map(({ item, recipient }) =>

@@ -1,4 +1,5 @@
 import { promisify } from "node:util";
+import { DAY_MS } from "@ips/shared/days";
 import { LIMITS } from "@ips/shared/limits";
 import { type CallHandler, type ExecutionContext, Injectable, type NestInterceptor } from "@nestjs/common";
 import type { Response } from "express";
@@ -6,22 +7,30 @@ import multer, { MulterError } from "multer";
 import { finalize, from, type Observable, switchMap } from "rxjs";
 import type { CallerRequest } from "../auth/access";
 import { Throttle } from "../auth/throttle";
-import { DAY_MS } from "@ips/shared/days";
 import { Refusal } from "../common/refusal";
 import { cleanUpload } from "./clean-upload";
 
 const TOO_LARGE = `A file may be at most ${LIMITS.uploadBytes / 2 ** 20} MB.`;
 const NO_FILE = { file: 'Send one file, in a multipart field named "file".' };
-const FORM_OVERHEAD_BYTES = 64 * 1024;
+/** The file, and the form around it. */
+const MOST_BODY_BYTES = LIMITS.uploadBytes + 64 * 1024;
 // So that one slow sender cannot take every place.
 const AT_ONCE_FOR_A_USER = LIMITS.quotePhotos;
 
 const readForm = promisify(
-  // The parser refuses a file that reaches its limit, so ours is one byte more.
-  multer({ limits: { fileSize: LIMITS.uploadBytes + 1, files: 1, fields: 5, fieldSize: 1024 } }).single(
-    "file",
-  ),
+  multer({ limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 5, fieldSize: 1024 } }).single("file"),
 );
+
+/** The parser holds its refusal until the body ends, which one of undeclared length need never do. */
+function refuseOverflow(request: CallerRequest): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    let received = 0;
+    request.on("data", ({ length }: Buffer) => {
+      received += length;
+      if (received > MOST_BODY_BYTES) reject(Refusal.tooLarge(TOO_LARGE));
+    });
+  });
+}
 
 /** Puts the cleaned file on the request, before any transaction opens. It bounds the memory that uploads hold. */
 @Injectable()
@@ -32,8 +41,7 @@ export class UploadReader implements NestInterceptor {
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = context.switchToHttp().getRequest<CallerRequest>();
-    if (Number(request.get("Content-Length")) > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES)
-      throw Refusal.tooLarge(TOO_LARGE);
+    if (Number(request.get("Content-Length")) > MOST_BODY_BYTES) throw Refusal.tooLarge(TOO_LARGE);
     const own = [...this.underWay].filter(({ actor }) => actor?.id === request.actor?.id);
     if (this.underWay.size >= LIMITS.uploadsAtOnce || own.length >= AT_ONCE_FOR_A_USER) {
       throw Refusal.tooOften("Too many files are being uploaded at once. Try again in a moment.");
@@ -46,13 +54,13 @@ export class UploadReader implements NestInterceptor {
   }
 
   private async read(request: CallerRequest, response: Response): Promise<void> {
-    await readForm(request, response).catch((error: unknown) => {
+    const form = readForm(request, response).catch((error: unknown) => {
       throw error instanceof MulterError && error.code === "LIMIT_FILE_SIZE"
         ? Refusal.tooLarge(TOO_LARGE)
         : Refusal.invalid(NO_FILE);
     });
+    await Promise.race([form, refuseOverflow(request)]);
     if (!request.file) throw Refusal.invalid(NO_FILE);
-    if (request.file.size > LIMITS.uploadBytes) throw Refusal.tooLarge(TOO_LARGE);
     await this.throttle.spend({
       key: `uploads ${request.actor?.id}`,
       limit: LIMITS.uploadsPerDay,

@@ -1,7 +1,7 @@
 import type { ProofToReview } from "@ips/shared/contracts/files";
 import { showMoment } from "@ips/shared/date-wording";
 import { showMoney } from "@ips/shared/money";
-import Receipt from "lucide-react-native/icons/receipt";
+import Receipt from "lucide-react-native/icons/receipt-text";
 import type { ReactElement } from "react";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
@@ -28,8 +28,8 @@ export function ProofQueueView({
         <Card onPress={() => review.onShow(proof)}>
           <ListRow
             icon={Receipt}
-            title={`${proof.number} · ${proof.customerName}`}
-            detail={`Sent ${showMoment(new Date(proof.uploadedAt))}`}
+            title={proof.number}
+            detail={`${proof.customerName}\nSent ${showMoment(new Date(proof.uploadedAt))}`}
             right={
               <Text variant="strong" tabular>
                 {showMoney(proof.total, proof.currency)}

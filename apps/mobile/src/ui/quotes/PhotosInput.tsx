@@ -25,7 +25,7 @@ export function PhotosInput({
   return (
     <Labelled
       label="Photos (optional)"
-      hint={`Up to ${LIMITS.quotePhotos}.`}
+      hint={`Up to ${LIMITS.quotePhotos} photos.`}
       error={tooMany ? `Only the first ${LIMITS.quotePhotos} photos were added.` : undefined}
     >
       <Row wrap>
