@@ -1,0 +1,71 @@
+import type { ItemType } from "@ips/shared/goods";
+
+// Words are lower case, without apostrophes. A phrase is joined with "_".
+
+const CUES = {
+  cost: "how_much cost costs costing price prices priced pricing pricelist charge charges rate rates fee fees tariff total expensive quote",
+  duration: "how_long how_soon how_fast how_quickly weeks days months transit duration timeframe timescale turnaround delivery_time delivery_times shipping_time shipping_times",
+  when: "when eta due expected expect date dates day",
+  where: "where wheres whereabouts",
+  progress: "status track tracking update updates news progress happening happened stage arrived delivered collected picked_up shipped sailed left landed reached confirmed late delayed delay how_far on_the_water on_the_way on_its_way",
+  mine: "my our mine do_i_have have_i_got i_sent i_booked",
+  shipment: "shipment shipments parcel parcels package packages order orders booking bookings consignment goods stuff things items item cargo",
+  collect: "collect collects collecting collection collections pick_up picking_up pickup pickups fetch schedule schedules timetable route routes van my_area our_area near_me my_postcode",
+  deliver: "deliver delivers delivering delivery deliveries",
+  cover: "cover covers covered coverage serve served operate towns cities areas places destinations locations",
+  depot: "depot depots warehouse warehouses",
+  send: "send sending ship ships shipping carry accept transport post",
+  seal: "seal seals sealed sealing",
+  code: "code codes pin qr otp digits digit password",
+  duty: "duty duties customs tax taxes vat zimra import clearance",
+  negation: "no not never without except excluding dont doesnt didnt isnt arent wasnt hasnt havent wont cant cannot",
+  GBP: "pound pounds gbp sterling",
+  EUR: "euro euros eur",
+  GB: "uk england scotland wales britain united_kingdom northern_ireland",
+  IE: "ireland eire",
+  thanks: "thanks thank cheers",
+  /** Changes no answer. */
+  filler: `a an the i im id ive ill we me us you your youre u ur it its they them their this that these those there here is are am was be been
+    being do does did has have had will would could can should may might shall to for from of in on at by with and or also plus as if so
+    what whats which who how hows many much any some all each per every about roughly approx approximately around usually normally
+    typically generally usual normal typical average standard currently current now right_now at_the_moment today yet still already just
+    please pls plz kindly hi hello hey morning afternoon evening good ok okay sorry guys tell know let want wanna need like looking wondering wonder
+    give show see check find out list get gets getting got go goes going come comes coming take takes taking make made arrive arrives
+    arriving arrival reach until till before next upcoming available soonest earliest latest last recent time times home back over
+    door doorstep address house zimbabwe zim sea altogether together including include included added add extra metal coded
+    number ref reference info information details pay able possible offer service services main major other kind kinds sort
+    types type household full piece pieces pack packs x area town city live stay based family mum mother long far exactly up
+    use using put book way journey trip whole then really thinking planning hoping ask asking question quick`,
+};
+
+export type Cue = keyof typeof CUES;
+
+const ITEMS: Record<ItemType, string> = {
+  drum: "drum drums barrel barrels",
+  trunk: "trunk trunks",
+  box: "box boxes carton cartons",
+  suitcase: "suitcase suitcases suit_case suit_cases",
+  appliance: "appliance appliances fridge fridges fridge_freezer refrigerator freezer freezers cooker cookers stove stoves microwave microwaves dishwasher washing_machine washing_machines",
+  furniture: "furniture sofa sofas couch wardrobe wardrobes bed beds table tables chair chairs",
+  personal_effects: "personal_effects personal_belongings",
+};
+
+const COUNTS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
+
+export interface Locality {
+  name: string;
+  /** Goods are collected in the UK and Ireland, and delivered in Zimbabwe. */
+  side: "collection" | "delivery";
+}
+
+export type Meaning = { cue: Cue } | { item: ItemType } | { count: number } | { place: Locality };
+
+const entries = (words: string, meaning: Meaning): [string, Meaning][] =>
+  words.split(/\s+/).map((word) => [word.replaceAll("_", " "), meaning]);
+
+export const VOCABULARY: ReadonlyMap<string, Meaning> = new Map([
+  ...Object.entries(CUES).flatMap(([cue, words]) => entries(words, { cue: cue as Cue })),
+  ...Object.entries(ITEMS).flatMap(([item, words]) => entries(words, { item: item as ItemType })),
+  ...COUNTS.flatMap((word, index) => entries(word, { count: index + 1 })),
+  ...entries("single", { count: 1 }),
+]);
