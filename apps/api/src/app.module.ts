@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from "@nestjs/common";
 import { AccountsModule } from "./accounts/accounts.module";
 import { Clock } from "./adapters/clock/clock";
 import { Database } from "./adapters/database/database";
+import { AssistantModule } from "./assistant/assistant.module";
 import { AuthModule } from "./auth/auth.module";
 import { PublicAddress } from "./config/public-address";
 import { Settings } from "./config/settings";
@@ -17,6 +18,7 @@ import { LiveModule } from "./live/live.module";
 import { OfficeModule } from "./office/office.module";
 import { PaymentsModule } from "./payments/payments.module";
 import { PricesModule } from "./prices/prices.module";
+import { ErasureModule } from "./privacy/erasure.module";
 import { QuotesModule } from "./quotes/quotes.module";
 import { RecipientsModule } from "./recipients/recipients.module";
 import { RoutesModule } from "./routes/routes.module";
@@ -45,6 +47,8 @@ import { StageTrackingModule } from "./tracking/tracking.module";
     HandoverModule,
     DeskModule,
     ShipmentsModule,
+    AssistantModule,
+    ErasureModule,
   ]),
   providers: [Housekeeping],
 })

@@ -13,7 +13,14 @@ import { PricesService } from "../prices/prices.service";
 import { routesCovering } from "../routes/matching";
 import { placeAskedFor } from "../routes/place";
 import { RoutesService } from "../routes/routes.service";
-import { describeCollections, describeCoverage, describeDepots, describePriceTable, describeSum, describeTransit } from "./office-answers";
+import {
+  describeCollections,
+  describeCoverage,
+  describeDepots,
+  describePriceTable,
+  describeSum,
+  describeTransit,
+} from "./office-answers";
 import { type Reading, readQuestion } from "./read-question";
 import { type Reply, ShipmentAnswers } from "./shipment-answers";
 import { subjectOf } from "./subject";
@@ -31,7 +38,10 @@ const SET_REPLIES = {
 function placesKnownTo({ coveredTowns, depots }: Office, routes: Route[]): Locality[] {
   return [
     ...routes.flatMap(({ towns }) => towns).map((name) => ({ name, side: "collection" as const })),
-    ...[...depots.map(({ city }) => city), ...coveredTowns].map((name) => ({ name, side: "delivery" as const })),
+    ...[...depots.map(({ city }) => city), ...coveredTowns].map((name) => ({
+      name,
+      side: "delivery" as const,
+    })),
   ];
 }
 
@@ -59,7 +69,9 @@ export class Answerer {
     const subject = subjectOf(reading);
     switch (subject) {
       case "shipments":
-        return named.length > 0 ? this.shipments.describe(user.id, named) : this.shipments.describeCurrent(user.id);
+        return named.length > 0
+          ? this.shipments.describe(user.id, named)
+          : this.shipments.describeCurrent(user.id);
       case "prices":
         return { text: await this.price(user, reading, routes) };
       case "collections":
@@ -78,10 +90,12 @@ export class Answerer {
   private async price(user: UserRow, reading: Reading, routes: Route[]): Promise<string> {
     const { cues } = reading;
     const [town = ""] = namesOn("collection", reading);
-    const from = routes.find(({ towns }) => towns.includes(town))?.country ?? COUNTRIES.find((code) => cues.has(code));
+    const from =
+      routes.find(({ towns }) => towns.includes(town))?.country ?? COUNTRIES.find((code) => cues.has(code));
     const currency = CURRENCIES.find((code) => cues.has(code)) ?? CURRENCY_OF[from ?? user.country];
     const items = totalGoods(reading.goods);
-    if (items.length === 0) return describePriceTable((await this.prices.list()).filter((rule) => rule.currency === currency));
+    if (items.length === 0)
+      return describePriceTable((await this.prices.list()).filter((rule) => rule.currency === currency));
     const sealRequested = cues.has("seal");
     try {
       const pricing = await this.prices.price(this.database.orm, { items, sealRequested, currency });
@@ -95,17 +109,34 @@ export class Answerer {
   private async collections(user: UserRow, reading: Reading, routes: Route[]): Promise<Reply> {
     const { cues, postcodes } = reading;
     const asked = [
-      ...postcodes.map((postcode) => describeCollections(routesCovering(routes, { country: user.country, postcode }), postcode.text)),
+      ...postcodes.map((postcode) =>
+        describeCollections(routesCovering(routes, { country: user.country, postcode }), postcode.text),
+      ),
       ...namesOn("collection", reading).map((city) =>
-        describeCollections(COUNTRIES.flatMap((country) => routesCovering(routes, { country, city })), city),
+        describeCollections(
+          COUNTRIES.flatMap((country) => routesCovering(routes, { country, city })),
+          city,
+        ),
       ),
     ];
     if (asked.length > 0) return { text: asked.join("\n\n") };
     const country = COUNTRIES.find((code) => cues.has(code));
-    if (country) return { text: describeCollections(routes.filter((route) => route.country === country), COUNTRY_NAMES[country]) };
+    if (country)
+      return {
+        text: describeCollections(
+          routes.filter((route) => route.country === country),
+          COUNTRY_NAMES[country],
+        ),
+      };
     const own = cues.has("mine") ? await this.shipments.find(user.id, []) : [];
-    const booked = await this.shipments.describe(user.id, own.filter(({ status }) => UNCOLLECTED_STATUSES.includes(status)));
-    const home = describeCollections(routesCovering(routes, placeAskedFor({}, user)), user.postcode ?? user.city ?? "your area");
+    const booked = await this.shipments.describe(
+      user.id,
+      own.filter(({ status }) => UNCOLLECTED_STATUSES.includes(status)),
+    );
+    const home = describeCollections(
+      routesCovering(routes, placeAskedFor({}, user)),
+      user.postcode ?? user.city ?? "your area",
+    );
     return { ...booked, text: `${booked.text}\n\n${home}`.trim() };
   }
 }

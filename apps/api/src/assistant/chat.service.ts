@@ -42,7 +42,13 @@ export class ChatService {
       .where(and(eq(chatMessages.userId, userId), lt(chatMessages.id, before)))
       .orderBy(desc(chatMessages.id))
       .limit(limit + 1);
-    const messages = rows.map(({ id, role, text, cited, at }) => ({ id, role, text, cited, at: at.toISOString() }));
+    const messages = rows.map(({ id, role, text, cited, at }) => ({
+      id,
+      role,
+      text,
+      cited,
+      at: at.toISOString(),
+    }));
     return toPage(messages, limit, ({ id }) => [id]);
   }
 }

@@ -12,9 +12,15 @@ import { joinNames } from "@ips/shared/wording/summary";
 const DATES_SHOWN = 3;
 const ROUTES_SHOWN = 8;
 
-export function describeSum(goods: Goods[], { total, currency, lines, sealTotal }: Pricing, sealed: boolean): string {
+export function describeSum(
+  goods: Goods[],
+  { total, currency, lines, sealTotal }: Pricing,
+  sealed: boolean,
+): string {
   const money = (amount: string): string => showMoney(amount, currency);
-  const parts = lines.map((line, index) => `${describeGoods(goods.slice(index, index + 1))} at ${money(line.unitPrice)} each`);
+  const parts = lines.map(
+    (line, index) => `${describeGoods(goods.slice(index, index + 1))} at ${money(line.unitPrice)} each`,
+  );
   const seals = sealed ? [`seals at ${money(sealTotal)} in all`] : [];
   return `That comes to ${money(total)}: ${joinNames([...parts, ...seals])}.`;
 }
@@ -61,6 +67,13 @@ export function describeCollections(routes: Route[], place: string): string {
   if (routes.length === 0) return `${place}: ${NO_ROUTE_MESSAGE}.`;
   const lines = routes
     .slice(0, ROUTES_SHOWN)
-    .map(({ name, bookableDates }) => `${name}: ${joinNames(bookableDates.slice(0, DATES_SHOWN).map(showDay)) || "no date to book yet"}`);
-  return [`The next collections that you can book for ${place}:`, ...lines, "Schedules has every route and date."].join("\n");
+    .map(
+      ({ name, bookableDates }) =>
+        `${name}: ${joinNames(bookableDates.slice(0, DATES_SHOWN).map(showDay)) || "no date to book yet"}`,
+    );
+  return [
+    `The next collections that you can book for ${place}:`,
+    ...lines,
+    "Schedules has every route and date.",
+  ].join("\n");
 }

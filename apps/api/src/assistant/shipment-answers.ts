@@ -26,7 +26,10 @@ export type OwnShipment = Citation & Pick<Shipment, "status">;
 
 function describeShipment(shipment: Shipment, now: Date): string {
   const { number, goods, destinations, status, collectionDate, timeline } = shipment;
-  const { caption, title } = describeHeadline(shipment, { now, local: (instant) => new TZDate(new Date(instant), OFFICE_ZONE) });
+  const { caption, title } = describeHeadline(shipment, {
+    now,
+    local: (instant) => new TZDate(new Date(instant), OFFICE_ZONE),
+  });
   const delivered = deliveredSoFar(shipment.deliveredCount, shipment.recipientCount);
   const latest = timeline.at(-1);
   const news = latest && latest.kind !== "stage" && describeEntry(latest, shipment);
@@ -56,14 +59,20 @@ export class ShipmentAnswers {
       .select({ id: shipments.id, number: shipments.number, status: progress.status })
       .from(shipments)
       .innerJoin(progress, eq(progress.shipmentId, shipments.id))
-      .where(and(eq(shipments.ownerId, ownerId), numbers.length > 0 ? inArray(shipments.number, numbers) : undefined))
+      .where(
+        and(
+          eq(shipments.ownerId, ownerId),
+          numbers.length > 0 ? inArray(shipments.number, numbers) : undefined,
+        ),
+      )
       .orderBy(desc(shipments.id));
   }
 
   /** Those under way, or else the last one. */
   async describeCurrent(ownerId: string): Promise<Reply> {
     const all = await this.find(ownerId, []);
-    if (all.length === 0) return { text: "You have no shipments yet. Use New Booking or Get Quote to start one." };
+    if (all.length === 0)
+      return { text: "You have no shipments yet. Use New Booking or Get Quote to start one." };
     const active = all.filter(({ status }) => isActive(status));
     return this.describe(ownerId, active.length > 0 ? active : all.slice(0, 1));
   }
@@ -72,7 +81,9 @@ export class ShipmentAnswers {
     const cited = chosen.slice(0, MOST_DESCRIBED).map(({ id, number }) => ({ id, number }));
     const paragraphs = [];
     for (const { id } of cited) {
-      paragraphs.push(describeShipment(await this.reader.detail(id, { id: ownerId, role: "customer" }), this.clock.now()));
+      paragraphs.push(
+        describeShipment(await this.reader.detail(id, { id: ownerId, role: "customer" }), this.clock.now()),
+      );
     }
     const more = chosen.length - cited.length;
     if (more > 0) paragraphs.push(`Home shows your ${counted(more, "other shipment")}.`);

@@ -1,7 +1,17 @@
 import type { Reading } from "./read-question";
 import type { Cue } from "./vocabulary";
 
-export type Subject = "shipments" | "prices" | "transit" | "collections" | "coverage" | "depots" | "codes" | "duty" | "thanks" | "unsure";
+export type Subject =
+  | "shipments"
+  | "prices"
+  | "transit"
+  | "collections"
+  | "coverage"
+  | "depots"
+  | "codes"
+  | "duty"
+  | "thanks"
+  | "unsure";
 
 /** What a question is about. One that is only partly understood, or asks two things, is "unsure". */
 export function subjectOf({ cues, goods, places, postcodes, numbers, whole }: Reading): Subject {
@@ -17,20 +27,33 @@ export function subjectOf({ cues, goods, places, postcodes, numbers, whole }: Re
   if (has("cost")) {
     // A booked shipment keeps the price that it was booked at, which the table may no longer give.
     if (numbers.length > 0 || (own && !has("send"))) return "unsure";
-    return only("prices", "duration", "when", "progress", "where", "cover", ...(goods.length > 0 ? [] : (["collect", "depot"] as const)));
+    return only(
+      "prices",
+      "duration",
+      "when",
+      "progress",
+      "where",
+      "cover",
+      ...(goods.length > 0 ? [] : (["collect", "depot"] as const)),
+    );
   }
-  if (has("seal")) return own || goods.length > 0 ? "unsure" : only("prices", "duration", "when", "progress", "where");
+  if (has("seal"))
+    return own || goods.length > 0 ? "unsure" : only("prices", "duration", "when", "progress", "where");
   if (numbers.length > 0) return "shipments";
   if (has("depot")) return own ? "unsure" : only("depots", "duration", "when");
   if (own && has("progress")) return "shipments";
-  if (has("duration") && !own && !(has("collect") && has("when"))) return has("collect") && !destination && !has("deliver") ? "unsure" : "transit";
+  if (has("duration") && !own && !(has("collect") && has("when")))
+    return has("collect") && !destination && !has("deliver") ? "unsure" : "transit";
   if (has("collect")) return destination || has("deliver") ? "unsure" : "collections";
   if (own && (has("where", "when", "duration") || !has("send", "deliver", "cover"))) return "shipments";
   if (origin && destination) return "unsure";
   if (origin) return only("collections", "deliver", "progress");
   if (has("GB", "IE") && has("cover", "where", "when")) return only("collections", "deliver", "progress");
-  if (destination || has("cover") || (has("deliver", "send") && has("where"))) return only("coverage", "when", "progress");
+  if (destination || has("cover") || (has("deliver", "send") && has("where")))
+    return only("coverage", "when", "progress");
   if (has("send") && (goods.length > 0 || has("shipment"))) return only("prices", "when", "progress");
   if (has("progress") && has("shipment")) return "shipments";
-  return has("thanks") && goods.length === 0 && [...cues].every((cue) => cue === "thanks" || cue === "filler") ? "thanks" : "unsure";
+  return has("thanks") && goods.length === 0 && [...cues].every((cue) => cue === "thanks" || cue === "filler")
+    ? "thanks"
+    : "unsure";
 }

@@ -4,21 +4,27 @@ import type { ItemType } from "@ips/shared/goods";
 
 const CUES = {
   cost: "how_much cost costs costing price prices priced pricing pricelist charge charges rate rates fee fees tariff total expensive quote",
-  duration: "how_long how_soon how_fast how_quickly weeks days months transit duration timeframe timescale turnaround delivery_time delivery_times shipping_time shipping_times",
+  duration:
+    "how_long how_soon how_fast how_quickly weeks days months transit duration timeframe timescale turnaround delivery_time delivery_times shipping_time shipping_times",
   when: "when eta due expected expect date dates day",
   where: "where wheres whereabouts",
-  progress: "status track tracking update updates news progress happening happened stage arrived delivered collected picked_up shipped sailed left landed reached confirmed late delayed delay how_far on_the_water on_the_way on_its_way",
+  progress:
+    "status track tracking update updates news progress happening happened stage arrived delivered collected picked_up shipped sailed left landed reached confirmed late delayed delay how_far on_the_water on_the_way on_its_way",
   mine: "my our mine do_i_have have_i_got i_sent i_booked",
-  shipment: "shipment shipments parcel parcels package packages order orders booking bookings consignment goods stuff things items item cargo",
-  collect: "collect collects collecting collection collections pick_up picking_up pickup pickups fetch schedule schedules timetable route routes van my_area our_area near_me my_postcode",
+  shipment:
+    "shipment shipments parcel parcels package packages order orders booking bookings consignment goods stuff things items item cargo",
+  collect:
+    "collect collects collecting collection collections pick_up picking_up pickup pickups fetch schedule schedules timetable route routes van my_area our_area near_me my_postcode",
   deliver: "deliver delivers delivering delivery deliveries",
-  cover: "cover covers covered coverage serve served operate towns cities areas places destinations locations",
+  cover:
+    "cover covers covered coverage serve served operate towns cities areas places destinations locations",
   depot: "depot depots warehouse warehouses",
   send: "send sending ship ships shipping carry accept transport post",
   seal: "seal seals sealed sealing",
   code: "code codes pin qr otp digits digit password",
   duty: "duty duties customs tax taxes vat zimra import clearance",
-  negation: "no not never without except excluding dont doesnt didnt isnt arent wasnt hasnt havent wont cant cannot",
+  negation:
+    "no not never without except excluding dont doesnt didnt isnt arent wasnt hasnt havent wont cant cannot",
   GBP: "pound pounds gbp sterling",
   EUR: "euro euros eur",
   GB: "uk england scotland wales britain united_kingdom northern_ireland",
@@ -45,7 +51,8 @@ const ITEMS: Record<ItemType, string> = {
   trunk: "trunk trunks",
   box: "box boxes carton cartons",
   suitcase: "suitcase suitcases suit_case suit_cases",
-  appliance: "appliance appliances fridge fridges fridge_freezer refrigerator freezer freezers cooker cookers stove stoves microwave microwaves dishwasher washing_machine washing_machines",
+  appliance:
+    "appliance appliances fridge fridges fridge_freezer refrigerator freezer freezers cooker cookers stove stoves microwave microwaves dishwasher washing_machine washing_machines",
   furniture: "furniture sofa sofas couch wardrobe wardrobes bed beds table tables chair chairs",
   personal_effects: "personal_effects personal_belongings",
 };

@@ -28,7 +28,14 @@ export const COLUMN_FATES: Record<string, Partial<Record<Fate, string[]>>> = {
   shipment_recipients: { blanked: ["name", "phone", "city", "address_line", "depot_name", "delivery_code"] },
   shipments: {
     kept: ["number", "goods"],
-    blanked: ["collection_address", "collection_postcode", "collection_code", "qr_token", "destinations", "search_text"],
+    blanked: [
+      "collection_address",
+      "collection_postcode",
+      "collection_code",
+      "qr_token",
+      "destinations",
+      "search_text",
+    ],
   },
   signing_keys: { kept: ["name", "secret"] },
   stored_answers: { deleted: ["key_hash", "request_hash", "body"] },

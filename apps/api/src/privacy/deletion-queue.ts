@@ -22,7 +22,13 @@ export class DeletionQueue {
     const rows = await this.database.orm
       .select({ user: users, activeShipments })
       .from(users)
-      .where(and(isNotNull(users.deletionRequestedAt), isNull(users.erasedAt), after && sql`(${users.deletionRequestedAt}, ${users.id}) > ${after}`))
+      .where(
+        and(
+          isNotNull(users.deletionRequestedAt),
+          isNull(users.erasedAt),
+          after && sql`(${users.deletionRequestedAt}, ${users.id}) > ${after}`,
+        ),
+      )
       .orderBy(users.deletionRequestedAt, users.id)
       .limit(limit + 1);
     const requests = rows.map(({ user, ...counts }) => ({ ...toUser(user), ...counts }));

@@ -1,4 +1,9 @@
-import { type DeletionRequest, deletionRequestSchema, type User, userSchema } from "@ips/shared/contracts/accounts";
+import {
+  type DeletionRequest,
+  deletionRequestSchema,
+  type User,
+  userSchema,
+} from "@ips/shared/contracts/accounts";
 import { type Page, pageOf, type PageQuery, pageQuerySchema } from "@ips/shared/contracts/common";
 import { Controller, Get, Post, Query } from "@nestjs/common";
 import { toUser } from "../accounts/profile";

@@ -4,5 +4,9 @@ import { DeletionQueue } from "./deletion-queue";
 import { ErasureController } from "./erasure.controller";
 import { ErasureService } from "./erasure.service";
 
-@Module({ imports: [AccountsModule], controllers: [ErasureController], providers: [DeletionQueue, ErasureService] })
+@Module({
+  imports: [AccountsModule],
+  controllers: [ErasureController],
+  providers: [DeletionQueue, ErasureService],
+})
 export class ErasureModule {}

@@ -20,7 +20,14 @@ import { mentionsOf } from "./mentions";
 import { blankShipments, removeBelongings } from "./own-records";
 import { redactSharedText } from "./shared-text";
 
-const NOBODY = { name: "Deleted account", phone: null, email: "", passwordHash: "", postcode: null, city: null };
+const NOBODY = {
+  name: "Deleted account",
+  phone: null,
+  email: "",
+  passwordHash: "",
+  postcode: null,
+  city: null,
+};
 
 /** Completes a deletion, as `column-fates.ts` lists. */
 @Injectable()
@@ -35,27 +42,47 @@ export class ErasureService {
   ) {}
 
   erase(staff: Viewer, userId: string): Promise<UserRow> {
-    if (userId === staff.id) throw Refusal.conflict("own_account", "Ask a colleague to delete your own account.");
+    if (userId === staff.id)
+      throw Refusal.conflict("own_account", "Ask a colleague to delete your own account.");
     return this.database.transaction(async (tx) => {
       // A booking takes the same lock, so one of the two sees what the other did.
       const user = await this.accounts.lock(tx, userId);
-      if (!user.deletionRequestedAt) throw Refusal.conflict("not_requested", "This person has not asked for their data to be deleted.");
+      if (!user.deletionRequestedAt)
+        throw Refusal.conflict("not_requested", "This person has not asked for their data to be deleted.");
       const ownIds = await finishedShipments(tx, userId);
       const people = [
         user,
         ...(await tx.select().from(recipients).where(eq(recipients.ownerId, userId))),
-        ...(await tx.select().from(shipmentRecipients).where(amongIds(shipmentRecipients.shipmentId, ownIds))),
+        ...(await tx
+          .select()
+          .from(shipmentRecipients)
+          .where(amongIds(shipmentRecipients.shipmentId, ownIds))),
       ];
       const shared = await redactSharedText(tx, ownIds, mentionsOf(people));
       const held = await holdShipments(tx, amongIds(progress.shipmentId, [...ownIds, ...shared.shipmentIds]));
-      const rowIds = [...ownIds, ...(await blankShipments(tx, ownIds)), ...(await removeBelongings(tx, userId))];
+      const rowIds = [
+        ...ownIds,
+        ...(await blankShipments(tx, ownIds)),
+        ...(await removeBelongings(tx, userId)),
+      ];
       const now = this.clock.now();
       await recordChange(tx, { ids: idsOf(held), actor: staff, now, rowChanged: true });
       await this.sessions.endAllOf(tx, userId);
       const textsInJson = shared.texts.map((text) => JSON.stringify(text));
       await this.storedAnswers.forget(tx, userId, [...rowIds, ...textsInJson]);
-      await this.throttle.clear(`password ${user.email}`, `reset code ${user.email}`, `password change ${userId}`, `uploads ${userId}`);
-      return one(await tx.update(users).set({ ...NOBODY, erasedAt: now }).where(eq(users.id, userId)).returning());
+      await this.throttle.clear(
+        `password ${user.email}`,
+        `reset code ${user.email}`,
+        `password change ${userId}`,
+        `uploads ${userId}`,
+      );
+      return one(
+        await tx
+          .update(users)
+          .set({ ...NOBODY, erasedAt: now })
+          .where(eq(users.id, userId))
+          .returning(),
+      );
     });
   }
 }

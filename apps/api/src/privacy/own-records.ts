@@ -30,12 +30,20 @@ export async function blankShipments(tx: Tx, ids: string[]): Promise<string[]> {
     .where(amongIds(shipments.id, ids));
   await tx
     .update(shipmentRecipients)
-    .set({ name: REMOVED, phone: "", city: REMOVED, addressLine: REMOVED, depotName: sql`case when depot_pickup then ${REMOVED} end`, deliveryCode: null })
+    .set({
+      name: REMOVED,
+      phone: "",
+      city: REMOVED,
+      addressLine: REMOVED,
+      depotName: sql`case when depot_pickup then ${REMOVED} end`,
+      deliveryCode: null,
+    })
     .where(amongIds(shipmentRecipients.shipmentId, ids));
   await tx.update(shipmentItems).set({ description: null }).where(amongIds(shipmentItems.shipmentId, ids));
   await tx.update(timelineEntries).set({ text: null }).where(amongIds(timelineEntries.shipmentId, ids));
   // With no row in `documents`, a PDF is never made again.
-  for (const table of [links, paymentProofs, documents]) await tx.delete(table).where(amongIds(table.shipmentId, ids));
+  for (const table of [links, paymentProofs, documents])
+    await tx.delete(table).where(amongIds(table.shipmentId, ids));
   const voided = and(amongIds(seals.shipmentId, ids), isNotNull(seals.voidNote));
   return idsOf([
     ...(await tx.update(seals).set({ voidNote: REMOVED }).where(voided).returning()),

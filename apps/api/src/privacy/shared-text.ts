@@ -33,11 +33,22 @@ export async function redactSharedText(tx: Tx, ownIds: string[], mentions: RegEx
   for (const before of texts) {
     const text = before.replace(mentions, REMOVED);
     const shipment = { id: timelineEntries.shipmentId };
-    const struck = await tx.update(notices).set({ text }).where(and(inContainers, eq(notices.text, before))).returning();
-    const showing = amongIds(timelineEntries.noticeId, struck.map(({ id }) => id));
+    const struck = await tx
+      .update(notices)
+      .set({ text })
+      .where(and(inContainers, eq(notices.text, before)))
+      .returning();
+    const showing = amongIds(
+      timelineEntries.noticeId,
+      struck.map(({ id }) => id),
+    );
     changed.push(
       await tx.select(shipment).from(timelineEntries).where(showing),
-      await tx.update(timelineEntries).set({ text }).where(and(onFellows, eq(timelineEntries.text, before))).returning(shipment),
+      await tx
+        .update(timelineEntries)
+        .set({ text })
+        .where(and(onFellows, eq(timelineEntries.text, before)))
+        .returning(shipment),
     );
   }
   return { shipmentIds: changed.flat().map(({ id }) => id), texts };

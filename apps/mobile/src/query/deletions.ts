@@ -7,7 +7,10 @@ import { useWrite } from "./use-write";
 
 const queryKey = ["deletion-requests"];
 
-export function useDeletions(): { requests: PagedList<DeletionRequest>; onComplete: (userId: string) => Promise<User> } {
+export function useDeletions(): {
+  requests: PagedList<DeletionRequest>;
+  onComplete: (userId: string) => Promise<User>;
+} {
   useRefreshOnChange(queryKey);
   return {
     requests: usePagedList({ queryKey, fetchPage: deletionsApi.list }),

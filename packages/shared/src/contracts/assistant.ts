@@ -4,7 +4,10 @@ import { idSchema, instantSchema, requiredText } from "./common";
 
 export const questionSchema = z.object({ text: requiredText("a question", LIMITS.questionLength) });
 
-export const assistantAnswerSchema = z.object({ answer: z.string(), citedShipmentNumbers: z.array(z.string()) });
+export const assistantAnswerSchema = z.object({
+  answer: z.string(),
+  citedShipmentNumbers: z.array(z.string()),
+});
 export type AssistantAnswer = z.output<typeof assistantAnswerSchema>;
 
 const citationSchema = z.object({ id: idSchema, number: z.string() });

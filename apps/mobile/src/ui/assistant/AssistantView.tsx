@@ -25,7 +25,13 @@ interface AssistantViewProps {
   onOpenShipment: (id: string) => void;
 }
 
-export function AssistantView({ messages, asking, failed, onAsk, onOpenShipment }: AssistantViewProps): ReactElement {
+export function AssistantView({
+  messages,
+  asking,
+  failed,
+  onAsk,
+  onOpenShipment,
+}: AssistantViewProps): ReactElement {
   const [typed, setTyped] = useState("");
   const offline = useIsOffline();
   const scroller = useRef<ScrollView>(null);
@@ -62,9 +68,20 @@ export function AssistantView({ messages, asking, failed, onAsk, onOpenShipment 
     </>
   );
   const welcome = (
-    <EmptyState icon={MessageCircle} title="Ask a question" message="I know our prices, the towns we deliver to, collection dates and your own shipments.">
+    <EmptyState
+      icon={MessageCircle}
+      title="Ask a question"
+      message="I know our prices, the towns we deliver to, collection dates and your own shipments."
+    >
       {EXAMPLES.map((text) => (
-        <Button key={text} label={text} variant="secondary" compact disabled={offline} onPress={() => ask(text)} />
+        <Button
+          key={text}
+          label={text}
+          variant="secondary"
+          compact
+          disabled={offline}
+          onPress={() => ask(text)}
+        />
       ))}
     </EmptyState>
   );
@@ -85,7 +102,13 @@ export function AssistantView({ messages, asking, failed, onAsk, onOpenShipment 
               [...newestFirst].reverse().map(({ id, role, text, cited }) => (
                 <Bubble key={id} from={role} text={text}>
                   {cited.map((shipment) => (
-                    <Button key={shipment.id} label={`Open ${shipment.number}`} variant="secondary" compact onPress={() => onOpenShipment(shipment.id)} />
+                    <Button
+                      key={shipment.id}
+                      label={`Open ${shipment.number}`}
+                      variant="secondary"
+                      compact
+                      onPress={() => onOpenShipment(shipment.id)}
+                    />
                   ))}
                 </Bubble>
               ))

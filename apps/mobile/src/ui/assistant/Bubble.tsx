@@ -5,9 +5,22 @@ import { StyleSheet } from "react-native";
 import { Column } from "../Layout";
 import { Text } from "../Text";
 
-export function Bubble({ from, text, children }: { from: ChatMessage["role"]; text: string; children?: ReactNode }): ReactElement {
+export function Bubble({
+  from,
+  text,
+  children,
+}: {
+  from: ChatMessage["role"];
+  text: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
-    <Column role="group" aria-label={from === "user" ? "You" : "Assistant"} gap="sm" style={[styles.bubble, styles[from]]}>
+    <Column
+      role="group"
+      aria-label={from === "user" ? "You" : "Assistant"}
+      gap="sm"
+      style={[styles.bubble, styles[from]]}
+    >
       <Text selectable>{text}</Text>
       {children}
     </Column>

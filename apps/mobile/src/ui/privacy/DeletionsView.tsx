@@ -15,7 +15,13 @@ import { ListScreen } from "../Screen";
 import { Text } from "../Text";
 import { showToast } from "../toast";
 
-function RequestCard({ request, onDelete }: { request: DeletionRequest; onDelete: () => void }): ReactElement {
+function RequestCard({
+  request,
+  onDelete,
+}: {
+  request: DeletionRequest;
+  onDelete: () => void;
+}): ReactElement {
   const { name, email, phone, deletionRequestedAt, activeShipments } = request;
   return (
     <Card title={name}>
@@ -29,7 +35,14 @@ function RequestCard({ request, onDelete }: { request: DeletionRequest; onDelete
         {activeShipments > 0 ? (
           <Chip tone="notice" label={`Waiting for ${counted(activeShipments, "active shipment")}`} />
         ) : (
-          <Button label="Delete their data" icon={UserX} variant="danger" compact needsConnection onPress={onDelete} />
+          <Button
+            label="Delete their data"
+            icon={UserX}
+            variant="danger"
+            compact
+            needsConnection
+            onPress={onDelete}
+          />
         )}
       </Row>
     </Card>
@@ -49,7 +62,13 @@ export function DeletionsView({ requests, onComplete }: DeletionsViewProps): Rea
       query={requests}
       keyOf={({ id }) => id}
       renderItem={(request) => <RequestCard request={request} onDelete={() => setChosen(request)} />}
-      empty={<EmptyState icon={UserX} title="No requests" message="When someone asks from their Profile to have their data deleted, they appear here." />}
+      empty={
+        <EmptyState
+          icon={UserX}
+          title="No requests"
+          message="When someone asks from their Profile to have their data deleted, they appear here."
+        />
+      }
     >
       {chosen && (
         <ConfirmDialog
