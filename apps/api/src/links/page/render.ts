@@ -25,12 +25,13 @@ function wholePage(title: string, description: string, body: Markup): string {
     <style>${new Markup(STYLE)}</style></head><body>${body}</body></html>`.text;
 }
 
-function greeting({ goods, status }: RecipientShare): string {
+function greeting({ goods, status, depotOnly }: RecipientShare): string {
   const several = goods.length > 1 || goods.some(({ quantity }) => quantity > 1);
   const [is, its] = several ? ["are", "their"] : ["is", "its"];
   const endings: Partial<Record<Status, string>> = {
     pending_confirmation: `${is} being booked for you`,
     booking_confirmed: `${is} booked for you`,
+    ...(depotOnly && { out_for_delivery: `${is} ready to collect` }),
     delivered: `${several ? "have" : "has"} been delivered`,
     rejected: "will not be sent",
     cancelled: "will not be sent",
@@ -62,7 +63,7 @@ export function renderTracking(share: RecipientShare, now: Date): string {
   return wholePage(
     `${statusName(share.status, share.depotOnly)} · ${share.number}`,
     `${caption}: ${title}`,
-    markup`<header><span>${share.number}</span><span id="live"></span><span id="said" role="status" class="unseen"></span></header>
+    markup`<header><span id="number">${share.number}</span><span id="live"></span><span id="said" role="status" class="unseen"></span></header>
       <main data-version="${share.version}"><h1>${greeting(share)}</h1>
       <section class="top ${late ? "late" : ""}"><p>${caption}</p><p class="when">${title}</p><div class="bar">${bar}</div></section>
       <section><ol>${describeTimeline(share, reader).map(stepItem)}</ol></section>${codeAdvice(share)}</main>

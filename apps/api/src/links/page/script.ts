@@ -16,7 +16,7 @@ function load(){return fetch(path).then(function(reply){
   if(+version<=+main.dataset.version)return;
   document.title=page.title;main.innerHTML=fresh.innerHTML;main.dataset.version=version||"";
   document.getElementById("said").textContent=page.title;
-  if(!version){close();show("")}})})}
+  if(!version){close();show("");document.getElementById("number").textContent=""}})})}
 function lost(){close();show("Not live");
  wait(connect,Math.min(30000,2000<<Math.min(failures++,4))*(0.5+Math.random()/2));load().catch(Object)}
 function alive(){wait(lost,40000)}
