@@ -23,7 +23,7 @@ export const shipmentKey = (id: string): QueryKey => [...detailsKey, id];
 
 const burstMs = 50;
 const reloadDelayMs = 200;
-const retryMs = 10_000;
+const retryMs = 5_000;
 
 /** The stream says when to load. It will not say so twice, so a load that got no answer is tried again. */
 const loadedByStream = {

@@ -32,7 +32,8 @@ const readyWithinMs = 10_000;
 /** Two of the server's heartbeats, and a margin. */
 const longestSilenceMs = 35_000;
 const pollEveryMs = 30_000;
-const pauseMs = { least: 200, firstSpread: 1_000, widestSpread: 30_000 };
+/** However long an outage was, every client is back within ten seconds of its end. */
+const pauseMs = { least: 200, firstSpread: 1_000, widestSpread: 6_000 };
 
 function toSignals({ event, data }: EventSourceMessage): StreamSignal[] {
   if (event === "ready") return [{ type: "ready" }];
