@@ -20,12 +20,12 @@ export function MaskedCode({ name, code, advice }: MaskedCodeProps): ReactElemen
   const [shown, setShown] = useState(false);
   const title = name.charAt(0).toUpperCase() + name.slice(1);
   // Spaced, so that a screen reader says six digits and not one large number.
-  const spoken = shown ? `${title}: ${code.split("").join(" ")}. Hide` : `Show ${name}`;
+  const spelledOut = shown && ({ role: "img", "aria-label": code.split("").join(" ") } as const);
   return (
     <Column gap="xs">
       <Text variant="strong">{title}</Text>
-      <Touch aria-label={spoken} onPress={() => setShown(!shown)} style={styles.box}>
-        <Text variant="figure" tabular style={styles.digits}>
+      <Touch aria-label={shown ? undefined : `Show ${name}`} onPress={() => setShown(!shown)} style={styles.box}>
+        <Text variant="figure" tabular style={styles.digits} {...spelledOut}>
           {shown ? code : "••••••"}
         </Text>
         <Row gap="xs">
