@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { password } from "./support/server";
+import { stored } from "./support/tracking";
 import { expectUsable } from "./support/usable";
 
 const recipient = {
@@ -11,7 +12,6 @@ const recipient = {
 };
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function senderWithRecipient(server) {
   const sender = await server.customer();

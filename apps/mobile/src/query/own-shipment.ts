@@ -3,6 +3,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { ownShipmentApi } from "../api/own-shipment";
 import { lastSeen } from "./bookmarks";
+import { queryClient } from "./client";
+import { shipmentCache } from "./live";
+import type { ShipmentList } from "./shipment-cache";
 import { keepShipment, shipmentKey, useShipment } from "./shipments";
 import { useWrite } from "./use-write";
 
@@ -10,9 +13,16 @@ interface OwnShipment {
   shipment: UseQueryResult<Shipment>;
   /** The version that was on show at the end of the last visit. */
   seenVersion: number | undefined;
+  checkedAt: number;
   onCancel: () => Promise<unknown>;
   onAddLink: (recipientId: string) => Promise<Link>;
   onWithdrawLink: (linkId: string) => Promise<unknown>;
+}
+
+/** A detail may have been fetched weeks ago, but was current whenever the list gave the same version. */
+function listedAt(id: string, version: number | undefined): number {
+  const list = queryClient.getQueryState<ShipmentList>(shipmentCache.list().queryKey);
+  return list?.data?.rows.some((row) => row.id === id && row.version === version) ? list.dataUpdatedAt : 0;
 }
 
 export function useOwnShipment(id: string): OwnShipment {
@@ -31,6 +41,7 @@ export function useOwnShipment(id: string): OwnShipment {
   return {
     shipment,
     seenVersion: visit?.seenVersion,
+    checkedAt: Math.max(shipment.dataUpdatedAt, listedAt(id, version)),
     onCancel: cancel.mutateAsync,
     onAddLink: addLink.mutateAsync,
     onWithdrawLink: withdrawLink.mutateAsync,

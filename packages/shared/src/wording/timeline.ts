@@ -68,7 +68,10 @@ function reachedStep(status: Status, shipment: Tracked, lines: string[], version
   const ended = status === "rejected" || status === "cancelled";
   return {
     status,
-    title: statusName(status, shipment.depotOnly),
+    title:
+      status === "pending_confirmation" && !current
+        ? "Booking received"
+        : statusName(status, shipment.depotOnly),
     state: ended ? "ended" : current ? "current" : "done",
     lines,
     news: [],

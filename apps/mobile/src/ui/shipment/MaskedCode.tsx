@@ -24,7 +24,11 @@ export function MaskedCode({ name, code, advice }: MaskedCodeProps): ReactElemen
   return (
     <Column gap="xs">
       <Text variant="strong">{title}</Text>
-      <Touch aria-label={shown ? undefined : `Show ${name}`} onPress={() => setShown(!shown)} style={styles.box}>
+      <Touch
+        aria-label={shown ? undefined : `Show ${name}`}
+        onPress={() => setShown(!shown)}
+        style={styles.box}
+      >
         <Text variant="figure" tabular style={styles.digits} {...spelledOut}>
           {shown ? code : "••••••"}
         </Text>

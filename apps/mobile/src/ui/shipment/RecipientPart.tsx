@@ -70,7 +70,7 @@ export function RecipientPart({
           />
         )}
       </Row>
-      <OwnStage shipment={shipment} recipient={recipient} />
+      {shipment.recipients.length > 1 && <OwnStage shipment={shipment} recipient={recipient} />}
       {links.length > 0 && (
         <Row spread wrap>
           <Text variant="caption" tone="secondary">

@@ -1,6 +1,6 @@
 import type { Seal, Shipment } from "@ips/shared/contracts/shipments";
 import { showMoment } from "@ips/shared/date-wording";
-import { UNCOLLECTED_STATUSES } from "@ips/shared/stages";
+import { isActive, UNCOLLECTED_STATUSES } from "@ips/shared/stages";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import type { ReactElement, ReactNode } from "react";
@@ -17,7 +17,7 @@ interface SealsCardProps {
 
 export function SealsCard({ shipment, actionFor, children }: SealsCardProps): ReactElement | null {
   const { seals, sealRequested, status } = shipment;
-  if (seals.length === 0 && !sealRequested && !children) return null;
+  if (seals.length === 0 && !(sealRequested && isActive(status)) && !children) return null;
   return (
     <Card title="Seals">
       {seals.length === 0 && (

@@ -20,6 +20,8 @@ import { SealsCard } from "./SealsCard";
 interface ShipmentViewProps extends LinkCalls {
   shipment: Loadable<Shipment>;
   seenVersion: number | undefined;
+  /** When it was last known to be current. */
+  checkedAt: number;
   liveState: Liveness;
   onCancel: () => Promise<unknown>;
   /** Further sections, under the codes. */
@@ -34,7 +36,7 @@ function LockNotice({ until }: { until: string }): ReactElement | null {
 }
 
 export function ShipmentView(props: ShipmentViewProps): ReactElement {
-  const { shipment: query, seenVersion, liveState, onCancel, children, ...linkCalls } = props;
+  const { shipment: query, seenVersion, checkedAt, liveState, onCancel, children, ...linkCalls } = props;
   const desk = useIsDesk();
   return (
     <Screen
@@ -42,7 +44,7 @@ export function ShipmentView(props: ShipmentViewProps): ReactElement {
       back="/"
       width="wide"
       right={<LiveBadge state={liveState} />}
-      updatedAt={query.dataUpdatedAt}
+      updatedAt={checkedAt}
       onRefresh={() => query.refetch()}
     >
       <Loaded query={query}>

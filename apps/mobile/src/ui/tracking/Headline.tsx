@@ -3,11 +3,12 @@ import { color, space } from "@ips/shared/tokens";
 import { describeHeadline } from "@ips/shared/wording/summary";
 import { deviceReader } from "@ips/shared/wording/tracked";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../Card";
 import { Row } from "../Layout";
 import { Text } from "../Text";
 import { useNow } from "../use-now";
+import { Phrases } from "./Phrases";
 import { stageLooks } from "./stage-looks";
 import { StageProgress } from "./StageProgress";
 
@@ -15,17 +16,19 @@ import { StageProgress } from "./StageProgress";
 export function Headline({ shipment }: { shipment: Shipment }): ReactElement {
   const { caption, title, late } = describeHeadline(shipment, deviceReader(useNow()));
   const tone = late ? "notice" : stageLooks[shipment.status].tone;
-  const from = shipment.collectionPostcode;
+  const from = shipment.routeName ?? shipment.collectionPostcode;
   const to = shipment.destinations.join(", ");
   return (
     <Card tone={tone} aria-label="Summary" style={styles.card}>
       <Text variant="caption" tone={tone}>
         {caption}
       </Text>
-      <Text variant="figure">{title}</Text>
+      <View accessible>
+        <Phrases variant="figure" text={title} after=" – " />
+      </View>
       <StageProgress status={shipment.status} track={tone === "green" ? color.greenTrack : color.outline} />
       <Row spread align="flex-start">
-        <Text variant="caption" tone="secondary" style={styles.from}>
+        <Text variant="caption" tone="secondary">
           {from}
         </Text>
         <Text variant="caption" tone="secondary" style={styles.to}>
@@ -38,6 +41,6 @@ export function Headline({ shipment }: { shipment: Shipment }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  from: { flexShrink: 0 },
+
   to: { textAlign: "right" },
 });

@@ -12,6 +12,7 @@ import { IconDisc } from "../Icon";
 import { Column, Row } from "../Layout";
 import { Text } from "../Text";
 import { NewMark } from "./NewMark";
+import { Phrases } from "./Phrases";
 import { stageLooks } from "./stage-looks";
 import { StageChip } from "./StageChip";
 import { StageProgress } from "./StageProgress";
@@ -44,7 +45,7 @@ export const ShipmentCard = memo(function ShipmentCard(props: ShipmentCardProps)
       <Row gap="md">
         <IconDisc icon={icon} tone={tone} />
         <Column gap="none" grow>
-          <Text variant="strong">{cardTitle(row, deviceReader(now))}</Text>
+          <Phrases variant="strong" text={cardTitle(row, deviceReader(now))} after=" · " />
           <Text variant="caption" tone="secondary">
             {row.number} · {describeGoods(row.goods)}
           </Text>

@@ -9,6 +9,7 @@ import { Text } from "../Text";
 import { tint } from "../tones";
 import { useNow } from "../use-now";
 import { NewMark } from "./NewMark";
+import { Phrases } from "./Phrases";
 import { StepMarker } from "./StepMarker";
 
 const states = {
@@ -24,9 +25,7 @@ function NewsItem({ news, isNew }: { news: News; isNew: boolean }): ReactElement
   return (
     <View accessible style={[styles.news, { backgroundColor: tint[unwelcome ? "notice" : "secondary"] }]}>
       <Row spread align="flex-start">
-        <Text variant="captionStrong" tone={tone}>
-          {news.title} · {news.when}
-        </Text>
+        <Phrases variant="captionStrong" tone={tone} text={`${news.title} · ${news.when}`} after=" · " />
         {isNew && <NewMark />}
       </Row>
       {news.text ? (
