@@ -88,7 +88,7 @@ test("two customers' shipments share a container through a delay, a customs hold
     await expect(stage(detail, "Done: Delivered")).toBeVisible();
     await expect(depotLink).toHaveTitle(/Delivered/);
     await office.carry(neighbour, single, "delivered");
-    await expect(cardOf(home, single)).toContainText(/Gweru · delivered/);
+    await expect(cardOf(home, single)).toContainText("Gweru · delivered");
   });
 
   expect(loads).toBe(0);

@@ -36,8 +36,9 @@ async function send(event, data, ms = 100) {
 async function answer(url, { signal }) {
   const { pathname, searchParams } = new URL(url);
   if (pathname === "/shipments/stream") return streams.open(signal);
-  const query = { cursor: searchParams.get("cursor"), limit: Number(searchParams.get("limit")) };
-  const body = pathname === "/shipments" ? server.page(query) : server.detail(pathname.split("/")[2]);
+  const query = { cursor: searchParams.get("cursor"), limit: Number(searchParams.get("limit") ?? 50) };
+  const bodies = { "/shipments": server.page(query), "/office": {} };
+  const body = bodies[pathname] ?? server.detail(pathname.split("/")[2]);
   return { ok: true, status: 200, json: async () => body };
 }
 

@@ -4,6 +4,7 @@ import { DAY_MS } from "@ips/shared/days";
 import type { Goods } from "@ips/shared/goods";
 import { RULES } from "@ips/shared/rules";
 import { isActive, type Status } from "@ips/shared/stages";
+import { recipientStatus } from "@ips/shared/wording/share";
 import type { Tracked } from "@ips/shared/wording/tracked";
 
 /** One recipient's share of a shipment: all that their page may know. */
@@ -12,11 +13,6 @@ export interface RecipientShare extends Tracked {
   version: number;
   city: string;
   goods: Goods[];
-}
-
-function ownStatus({ status }: Shipment, { outForDeliveryAt, deliveredAt }: ShipmentRecipient): Status {
-  if (deliveredAt) return "delivered";
-  return status === "out_for_delivery" && !outForDeliveryAt ? "arrived_zimbabwe" : status;
 }
 
 /** The container's news and their own notices whole; of anything else, only the stage and the new dates. */
@@ -48,7 +44,7 @@ export function shareOf(shipment: Shipment, recipient: ShipmentRecipient): Recip
     version: shipment.version,
     city,
     goods: recipient.items.map(({ itemType, quantity }) => ({ itemType, quantity })),
-    status: ownStatus(shipment, recipient),
+    status: recipientStatus(shipment.status, recipient),
     window: deliveredAt ? null : shipment.window,
     collectionDate: shipment.collectionDate,
     expectedArrival: shipment.expectedArrival,

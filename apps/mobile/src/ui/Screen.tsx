@@ -73,6 +73,9 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
         {...scrolling}
         {...(dense && { contentContainerStyle: [gutters, styles.dense], windowSize: 3 })}
         data={query.data}
+        // Three screens each way, in small batches, so that drawing them never holds up a touch.
+        windowSize={7}
+        maxToRenderPerBatch={5}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
         ListHeaderComponent={

@@ -3,6 +3,8 @@ import { StyleSheet } from "react-native";
 import { Row } from "../Layout";
 import { Text } from "../Text";
 
+const noBreakSpace = "\u00A0";
+
 interface PhrasesProps extends Pick<ComponentProps<typeof Text>, "variant" | "tone"> {
   text: string;
   /** Where a line should break, if it must. */
@@ -16,7 +18,7 @@ export function Phrases({ text, after, ...look }: PhrasesProps): ReactElement {
     <Row gap="none" wrap style={styles.phrases}>
       {phrases.map((phrase, index) => (
         <Text key={index} {...look}>
-          {index < phrases.length - 1 ? phrase + after : phrase}
+          {index < phrases.length - 1 ? phrase + after.replace(" ", noBreakSpace) : phrase}
         </Text>
       ))}
     </Row>

@@ -2,10 +2,11 @@ import type { ShipmentRow } from "@ips/shared/contracts/shipments";
 import { showAge } from "@ips/shared/date-wording";
 import { describeGoods } from "@ips/shared/goods";
 import { isActive } from "@ips/shared/stages";
+import { space } from "@ips/shared/tokens";
 import { cardTitle, deliveredSoFar, describeLateness } from "@ips/shared/wording/summary";
 import { deviceReader } from "@ips/shared/wording/tracked";
 import { memo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
 import { IconDisc } from "../Icon";
@@ -50,16 +51,23 @@ export const ShipmentCard = memo(function ShipmentCard(props: ShipmentCardProps)
             {row.number} · {describeGoods(row.goods)}
           </Text>
         </Column>
-        {isNew && <NewMark />}
       </Row>
       <StageProgress status={row.status} />
       <Row spread wrap>
         <StageChip status={row.status} depotOnly={row.depotOnly} />
         <Remark row={row} now={now} />
       </Row>
+      {isNew && (
+        <View style={styles.corner}>
+          <NewMark />
+        </View>
+      )}
     </Card>
   );
 });
 
-// Cards side by side are of one height.
-const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: "space-between" } });
+const styles = StyleSheet.create({
+  // Cards side by side are of one height.
+  card: { flexGrow: 1, justifyContent: "space-between" },
+  corner: { position: "absolute", top: -space.xs, right: space.lg },
+});
