@@ -1,5 +1,5 @@
 import { type ProfilePatch, profilePatchSchema, type UserQuery } from "@ips/shared/contracts/accounts";
-import { type Page, phoneField, postcodeField } from "@ips/shared/contracts/common";
+import { type Page, postcodeField } from "@ips/shared/contracts/common";
 import { Injectable } from "@nestjs/common";
 import { and, asc, eq, isNull, ne, type SQL, sql } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
@@ -8,6 +8,7 @@ import type { Actor } from "../auth/access";
 import { Sessions } from "../auth/sessions";
 import { one } from "../common/one";
 import { instantAndIdKey, readCursor, toPage } from "../common/paging";
+import { readPhone } from "../common/phones";
 import { parseOrRefuse, Refusal } from "../common/refusal";
 import { type UserRow, users } from "./accounts.tables";
 import { addAccount, type NewAccount } from "./add-account";
@@ -19,7 +20,7 @@ function readChanges(user: UserRow, patch: ProfilePatch): Partial<UserRow> {
   const schema = profilePatchSchema.transform((changes, context) => ({
     ...changes,
     country,
-    phone: phone && phoneField(context, phone, country),
+    phone: phone && readPhone(phone, country),
     postcode: postcode && postcodeField(context, postcode, country),
   }));
   return parseOrRefuse(schema, patch);

@@ -1,5 +1,5 @@
 import { emailSchema, newPasswordSchema } from "@ips/shared/contracts/accounts";
-import { phoneField, requiredText } from "@ips/shared/contracts/common";
+import { requiredText } from "@ips/shared/contracts/common";
 import { LIMITS } from "@ips/shared/limits";
 import { z } from "zod";
 import { addAccount } from "../accounts/add-account";
@@ -13,21 +13,16 @@ import type { Settings } from "../config/settings";
 import { askServer } from "./control";
 import { readPassword } from "./read-password";
 
-const optionsSchema = z
-  .object({
-    role: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .pipe(z.enum(["staff", "agent"], "Choose staff or agent.")),
-    email: emailSchema,
-    name: requiredText("a name", LIMITS.nameLength),
-    phone: z.string().optional(),
-  })
-  .transform((user, context) => ({
-    ...user,
-    phone: user.phone ? phoneField(context, user.phone, "GB") : null,
-  }));
+const optionsSchema = z.object({
+  role: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(["staff", "agent"], "Choose staff or agent.")),
+  email: emailSchema,
+  name: requiredText("a name", LIMITS.nameLength),
+  phone: z.string().optional(),
+});
 
 export async function addUser(settings: Settings, options: unknown): Promise<void> {
   const { data, error } = optionsSchema.safeParse(options);

@@ -1,6 +1,7 @@
 import type { Depot, Office } from "@ips/shared/contracts/office";
 import type { RecipientDetails, RecipientInput } from "@ips/shared/contracts/recipients";
 import { depotsMeant, findTown } from "@ips/shared/coverage";
+import { readPhone } from "../common/phones";
 import { Refusal } from "../common/refusal";
 
 const either = new Intl.ListFormat("en-GB", { type: "disjunction" });
@@ -30,7 +31,7 @@ export function settleDestination(input: RecipientInput, office: Office): Recipi
   }
   return {
     name,
-    phone,
+    phone: readPhone(phone, "ZW"),
     city: town ?? city,
     addressLine: input.addressLine ?? null,
     depotPickup,

@@ -8,7 +8,7 @@ import {
   reverseGeocodeAsync,
 } from "expo-location";
 import { useState } from "react";
-import { firstValueFrom, from, timeout } from "rxjs";
+import { firstValueFrom, from, timeout } from "../rx";
 
 const patienceMs = 15_000;
 

@@ -1,7 +1,7 @@
 import type { Shipment } from "@ips/shared/contracts/shipments";
 import type { Query } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { concatMap, Observable } from "rxjs";
+import { concatMap, Observable } from "../rx";
 import { filesApi } from "../api/files";
 import { isKept, keep, readKept } from "../files/device-files";
 import { type NamedFile, PDF_TYPE } from "../files/named-file";

@@ -1,6 +1,6 @@
 import { focusManager, type QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
-import { BehaviorSubject } from "rxjs";
+import { BehaviorSubject } from "../rx";
 import { http } from "../api/http";
 import { shipmentReads } from "../api/shipment-reads";
 import { onSignOut, sessions } from "../auth/sessions";

@@ -1,6 +1,6 @@
 import type { Shipment, ShipmentRow } from "@ips/shared/contracts/shipments";
 import { isActive } from "@ips/shared/stages";
-import { filter, map, mergeMap, type Subscription, timer } from "rxjs";
+import { filter, map, mergeMap, type Subscription, timer } from "../rx";
 import { type ShipmentCache, type ShipmentList, shipmentKey } from "./shipment-cache";
 import { whenStored } from "./when-stored";
 

@@ -1,7 +1,7 @@
 import type { Shipment, ShipmentQuery, ShipmentRow } from "@ips/shared/contracts/shipments";
 import { LIMITS } from "@ips/shared/limits";
 import type { Query, QueryClient, QueryKey, QueryObserverOptions } from "@tanstack/react-query";
-import { auditTime, type Observable, share, Subject, throttleTime } from "rxjs";
+import { auditTime, type Observable, share, Subject, throttleTime } from "../rx";
 import { RequestFailure } from "../api/errors";
 import type { ShipmentReads } from "../api/shipment-reads";
 import type { StreamSignal } from "../realtime/stream";

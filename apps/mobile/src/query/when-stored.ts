@@ -1,5 +1,5 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
-import { Observable } from "rxjs";
+import { Observable } from "../rx";
 
 /** The data of the queries whose keys start with `keyStart`, each time that it is fetched or patched. */
 export function whenStored<Data>(client: QueryClient, keyStart: QueryKey): Observable<Data> {

@@ -1,5 +1,5 @@
 import { createParser, type EventSourceMessage } from "eventsource-parser";
-import { Observable } from "rxjs";
+import { Observable } from "../rx";
 
 export type OpenStream = (signal: AbortSignal) => Promise<Response>;
 

@@ -17,7 +17,7 @@ import {
   tap,
   timeout,
   timer,
-} from "rxjs";
+} from "../rx";
 import { type OpenStream, serverEvents } from "./connection";
 
 /** After `ready` and at each `poll`, changes may have been missed. */

@@ -11,7 +11,6 @@ import {
   instantSchema,
   optionalText,
   pageQuerySchema,
-  phoneField,
   postcodeField,
   requiredText,
 } from "./common";
@@ -37,13 +36,12 @@ const detailsShape = {
   city: optionalText(LIMITS.nameLength),
 };
 
-function readDetails<Details extends { phone: string; country: Country; postcode?: string | null }>(
+function readDetails<Details extends { country: Country; postcode?: string | null }>(
   details: Details,
   context: z.RefinementCtx,
 ): Details {
   return {
     ...details,
-    phone: phoneField(context, details.phone, details.country),
     postcode: details.postcode ? postcodeField(context, details.postcode, details.country) : null,
   };
 }
@@ -102,15 +100,13 @@ export type PasswordReset = z.output<typeof passwordResetSchema>;
 export const resetCodeSchema = z.object({ code: z.string(), expiresAt: instantSchema });
 export type ResetCode = z.output<typeof resetCodeSchema>;
 
-export const newColleagueSchema = z
-  .object({
-    role: z.enum(["staff", "agent"], "Choose staff or agent."),
-    email: emailSchema,
-    password: newPasswordSchema,
-    name: detailsShape.name,
-    phone: detailsShape.phone,
-  })
-  .transform((colleague, context) => ({ ...colleague, phone: phoneField(context, colleague.phone, "GB") }));
+export const newColleagueSchema = z.object({
+  role: z.enum(["staff", "agent"], "Choose staff or agent."),
+  email: emailSchema,
+  password: newPasswordSchema,
+  name: detailsShape.name,
+  phone: detailsShape.phone,
+});
 export type NewColleague = z.output<typeof newColleagueSchema>;
 
 export const userSchema = profileSchema.extend({ disabledAt: instantSchema.nullable() });

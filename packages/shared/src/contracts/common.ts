@@ -2,7 +2,6 @@ import * as z from "zod";
 import { LIMITS } from "../limits";
 import { CURRENCIES, type Currency, readMoney } from "../money";
 import { COUNTRIES, type Country } from "../people";
-import { readPhone } from "../phones";
 import { POSTCODE_HINTS, readPostcode } from "../postcodes";
 
 export const idSchema = z.guid("That is not a valid id.");
@@ -85,17 +84,6 @@ export type Problem = z.output<typeof problemSchema>;
 export function refuseField(context: z.RefinementCtx, path: PropertyKey[], message: string): never {
   context.addIssue({ code: "custom", path, message });
   return z.NEVER;
-}
-
-export function phoneField(context: z.RefinementCtx, typed: string, home: Country | "ZW"): string {
-  return (
-    readPhone(typed, home) ??
-    refuseField(
-      context,
-      ["phone"],
-      "That is not a whole phone number. For another country, start with + and its code.",
-    )
-  );
 }
 
 export function postcodeField(context: z.RefinementCtx, typed: string, country: Country): string {

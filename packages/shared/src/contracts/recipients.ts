@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../limits";
-import { idSchema, optionalText, phoneField, refuseField, requiredText } from "./common";
+import { idSchema, optionalText, requiredText } from "./common";
 
 const recipientShape = {
   name: requiredText("the recipient's name", LIMITS.nameLength),
@@ -13,11 +13,9 @@ const recipientShape = {
 
 export const recipientInputSchema = z
   .object({ ...recipientShape, depotPickup: recipientShape.depotPickup.default(false) })
-  .transform((recipient, context) => {
-    if (!recipient.depotPickup && !recipient.addressLine) {
-      refuseField(context, ["addressLine"], "Enter the street address, or choose depot collection.");
-    }
-    return { ...recipient, phone: phoneField(context, recipient.phone, "ZW") };
+  .refine(({ depotPickup, addressLine }) => depotPickup || addressLine, {
+    path: ["addressLine"],
+    error: "Enter the street address, or choose depot collection.",
   });
 export type RecipientInput = z.output<typeof recipientInputSchema>;
 

@@ -8,8 +8,6 @@ import { Callout } from "../Callout";
 import { Text } from "../Text";
 import { prepareQrDecoder } from "./qr-decoder";
 
-prepareQrDecoder();
-
 interface ScannerProps {
   disabled: boolean;
   /** Called once for each opening of the camera, however often the camera reports the code. */
@@ -21,9 +19,12 @@ export function Scanner({ disabled, onScan }: ScannerProps): ReactElement {
   const wanted = useRef(false);
 
   const open = async (): Promise<void> => {
-    const permission = await Camera.requestCameraPermissionsAsync();
+    const ready = await Promise.all([Camera.requestCameraPermissionsAsync(), prepareQrDecoder()]).then(
+      ([permission]) => permission.granted,
+      () => false,
+    );
     wanted.current = true;
-    setCamera(permission.granted ? "open" : "unavailable");
+    setCamera(ready ? "open" : "unavailable");
   };
   const take = ({ data }: { data: string }): void => {
     if (!wanted.current) return;

@@ -1,2 +1,2 @@
 /** A phone decodes QR codes itself. */
-export function prepareQrDecoder(): void {}
+export async function prepareQrDecoder(): Promise<void> {}

@@ -1,0 +1,27 @@
+// The parts of rxjs that the app uses, by their own paths: Metro would bundle all of its index.
+export { auditTime } from "rxjs/internal/operators/auditTime";
+export { BehaviorSubject } from "rxjs/internal/BehaviorSubject";
+export { catchError } from "rxjs/internal/operators/catchError";
+export { concatMap } from "rxjs/internal/operators/concatMap";
+export { connect } from "rxjs/internal/operators/connect";
+export { defer } from "rxjs/internal/observable/defer";
+export { distinctUntilChanged } from "rxjs/internal/operators/distinctUntilChanged";
+export { EMPTY } from "rxjs/internal/observable/empty";
+export { endWith } from "rxjs/internal/operators/endWith";
+export { filter } from "rxjs/internal/operators/filter";
+export { firstValueFrom } from "rxjs/internal/firstValueFrom";
+export { from } from "rxjs/internal/observable/from";
+export { interval } from "rxjs/internal/observable/interval";
+export { map } from "rxjs/internal/operators/map";
+export { merge } from "rxjs/internal/observable/merge";
+export { mergeMap } from "rxjs/internal/operators/mergeMap";
+export { Observable } from "rxjs/internal/Observable";
+export { repeat } from "rxjs/internal/operators/repeat";
+export { share } from "rxjs/internal/operators/share";
+export { Subject } from "rxjs/internal/Subject";
+export type { Subscription } from "rxjs/internal/Subscription";
+export { switchMap } from "rxjs/internal/operators/switchMap";
+export { tap } from "rxjs/internal/operators/tap";
+export { throttleTime } from "rxjs/internal/operators/throttleTime";
+export { timeout } from "rxjs/internal/operators/timeout";
+export { timer } from "rxjs/internal/observable/timer";
