@@ -10,16 +10,12 @@ import { openStream } from "./support/streams";
 const office = useOffice();
 const watch = (user, api = office.api) => openStream(`${api.url}/shipments/stream`, user.token());
 
-function announceMany(ownerId, count) {
-  const same = { ownerId, status: "collected", version: 1, updatedAt: new Date().toISOString() };
-  const changed = Array.from({ length: count }, () => ({
-    ...same,
-    id: crypto.randomUUID(),
-    windowFrom: "2027-03-01",
-    windowTo: "2027-03-09",
-    promisedBy: "2027-03-01",
-  }));
-  return office.api.database.transaction((tx) => announce(tx, changed, true));
+function announceMany(ownerId: string, count: number) {
+  const change = sql`with changed as (
+    select gen_random_uuid() as shipment_id, ${ownerId}::uuid as owner_id, 'on_the_water' as status, 2000000000 as version,
+      now() as updated_at, current_date as window_from, current_date + 8 as window_to, current_date as promised_by
+    from generate_series(1, ${count}))`;
+  return office.api.database.transaction((tx) => announce(tx, change, true));
 }
 
 describe("the stream", () => {

@@ -6,7 +6,8 @@ import { Database } from "../adapters/database/database";
 import type { Actor } from "../auth/access";
 import { EndedSessions } from "../auth/ended-sessions";
 import { Refusal } from "../common/refusal";
-import { type Announcement, SHIPMENT_CHANNEL } from "./announce";
+import { SHIPMENT_CHANNEL } from "./announce";
+import { type Announcement, readAnnouncement } from "./announcement";
 import { Audience } from "./audience";
 import { EventStream, frame } from "./event-stream";
 import { StreamPlaces } from "./stream-places";
@@ -48,7 +49,7 @@ export class StreamHub implements OnModuleInit, OnModuleDestroy {
 
   async onModuleInit(): Promise<void> {
     await this.database.listen(SHIPMENT_CHANNEL, {
-      onMessage: (message) => this.deliver(JSON.parse(message)),
+      onMessage: (message) => this.deliver(readAnnouncement(message)),
       // Events may be missed from here on, and a client that reconnects loads its list again.
       onLost: () => this.stopListening(),
       onRestored: () => (this.listening = this.timer !== undefined),

@@ -15,9 +15,9 @@ export interface Held {
   stageAt: Date;
 }
 
-/** One array parameter, where `inArray` would send thousands. */
+/** One array parameter, where `inArray` would send thousands. The subquery keeps the planner from weighing each id. */
 export function amongIds(column: AnyColumn, ids: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+  return sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`;
 }
 
 /** Locks a shipment until `tx` ends. Read its other tables only afterwards. Somebody else's is a 404. */

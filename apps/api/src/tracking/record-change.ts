@@ -4,8 +4,7 @@ import { RULES } from "@ips/shared/rules";
 import type { Status } from "@ips/shared/stages";
 import { type SQL, sql } from "drizzle-orm";
 import type { Tx } from "../adapters/database/database";
-import { isoInstant } from "../common/sql-instant";
-import { announce, type Changed } from "../live/announce";
+import { announce } from "../live/announce";
 import { amongIds } from "./hold";
 import { type entryKindEnum, progress, type ProgressRow } from "./tracking.tables";
 
@@ -69,13 +68,10 @@ export async function recordChange(tx: Tx, change: Change): Promise<void> {
   const inserts = entries.map(
     (entry) => sql`, ${sql.identifier(entry.kind)} as (${entryInsert(entry, change)})`,
   );
-  const { rows } = await tx.execute<Changed & Record<string, unknown>>(sql`
+  const statement = sql`
     with changed as (
       ${update.getSQL()}
       returning shipment_id, owner_id, status, version, updated_at, window_from, window_to, promised_by
-    )${sql.join(inserts)}
-    select shipment_id as id, owner_id as "ownerId", status, version, ${sql.raw(isoInstant("updated_at"))} as "updatedAt",
-      window_from as "windowFrom", window_to as "windowTo", promised_by as "promisedBy"
-    from changed`);
-  await announce(tx, rows, rowChanged);
+    )${sql.join(inserts)}`;
+  await announce(tx, statement, rowChanged);
 }

@@ -87,13 +87,14 @@ export const notices = pgTable(
   ],
 );
 
-/** A notice's text stays in `notices`. Actor and notice have no foreign key, which would cost a look-up a row. */
+/**
+ * A notice's text stays in `notices`. There is no foreign key, as each would cost a look-up a row:
+ * entries are made only from the rows of `progress` that the same statement has just changed.
+ */
 export const timelineEntries = pgTable(
   "timeline_entries",
   {
-    shipmentId: uuid()
-      .notNull()
-      .references(() => progress.shipmentId),
+    shipmentId: uuid().notNull(),
     version: integer().notNull(),
     kind: entryKindEnum().notNull(),
     status: statusEnum(),

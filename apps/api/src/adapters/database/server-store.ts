@@ -14,8 +14,8 @@ export async function openServerStore(url: string): Promise<Store> {
   const pool = new Pool({
     connectionString: url,
     application_name: "ips",
-    // Compiling a query takes longer than running any of ours.
-    options: "-c timezone=UTC -c jit=off",
+    // Compiling a query, or starting workers for it, takes longer than running any of ours. Disks no longer seek.
+    options: "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1",
     max: CONNECTIONS,
     connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS,
     keepAlive: true,
