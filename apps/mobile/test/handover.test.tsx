@@ -204,7 +204,8 @@ test("offline, the entries are kept and nothing is sent on reconnect", async () 
 test("staff can date a handover back", async () => {
   render(app({ q: "ZW-11111", inOffice: true }));
   await type("Collection code", "004217");
-  await press("It happened earlier", "checkbox");
+  await press("Earlier", "radio");
+  await type("Time", "soon");
   await press("Confirm collection");
   await screen.findByText("Enter the time, like 14:30.");
   await type("Time", "0.05");

@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 import type { AtDoor } from "../../handover/handover-state";
 import { Button } from "../Button";
 import { Callout } from "../Callout";
+import { MomentInput } from "../desk/MomentInput";
 import { Choice } from "../form/Choice";
 import { Column } from "../Layout";
 import { useIsOffline } from "../Offline";
 import { Screen } from "../Screen";
-import { DatedBack } from "./DatedBack";
 import { DoorFacts } from "./DoorFacts";
 import { NoSignal } from "./NoSignal";
 import { SealEntry } from "./SealEntry";
@@ -33,11 +33,15 @@ export function DoorForm(props: DoorFormProps): ReactElement {
   const awaited = unanswered !== undefined && !sending;
   const marked = Object.values(problems).some(Boolean) ? "Check the marked field." : undefined;
   const refusal = setback && !setback.noAnswer ? setback.message : marked;
+  const unsealed =
+    collecting && door.sealRequested && door.seals.length + entries.seals.length === 0 && !entries.nextSeal;
+  const sealReminder = unsealed ? "Seals were asked for. Enter them first." : undefined;
+  const reminder = awaited ? "No answer yet. Your entries are kept." : sealReminder;
 
   // Beside the button, so that the verdict is in view however far the form has been scrolled.
   const footer = ready && (
     <>
-      <Callout kind="error" message={refusal} />
+      <Callout kind={refusal ? "error" : "notice"} message={refusal ?? reminder} />
       <Button
         label={awaited ? "Retry" : `Confirm ${door.due}`}
         busy={sending}
@@ -98,7 +102,7 @@ export function DoorForm(props: DoorFormProps): ReactElement {
               />
             )}
             {mayDateBack && (
-              <DatedBack
+              <MomentInput
                 value={entries.earlier}
                 error={problems.at}
                 onChange={(earlier) => onEnter({ earlier })}

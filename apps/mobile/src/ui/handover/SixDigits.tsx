@@ -1,6 +1,6 @@
 import { color, radius, space } from "@ips/shared/tokens";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { CodeField } from "react-native-confirmation-code-field";
 import { CODE_LENGTH, digitsOf } from "../../handover/visit";
 import { type InputProps, Labelled } from "../form/Labelled";
@@ -27,6 +27,7 @@ export function SixDigits(
         onChangeText={(typed) => onChange(digitsOf(typed))}
         onSubmitEditing={onSubmit}
         rootStyle={styles.cells}
+        textInputStyle={Platform.OS === "web" && styles.unseen}
         renderCell={({ index, symbol, isFocused }) => (
           <View key={index} aria-hidden style={[styles.cell, isFocused && styles.focused]}>
             <Text variant="figure" tabular>
@@ -40,6 +41,8 @@ export function SixDigits(
 }
 
 const styles = StyleSheet.create({
+  // The library leaves its input faintly visible, which only iOS needs, to take touches.
+  unseen: { opacity: 0 },
   cells: { gap: space.sm },
   cell: {
     flex: 1,
