@@ -28,10 +28,14 @@ export function describeSum(
 export function describePriceTable(rules: PriceRule[]): string {
   const lines = rules.map(
     ({ itemType, unitPrice, sealPrice, currency }) =>
-      `${ITEM_NAMES[itemType].label}: ${showMoney(unitPrice, currency)} (optional seal ${showMoney(sealPrice, currency)})`,
+      `${ITEM_NAMES[itemType].label}: ${showMoney(unitPrice, currency)}, seal ${showMoney(sealPrice, currency)}`,
   );
   return lines.length > 0
-    ? ["Our prices, for each item:", ...lines, "For anything else, use Get Quote."].join("\n")
+    ? [
+        "Our prices for each item, and for its optional seal:",
+        ...lines,
+        "For anything else, use Get Quote.",
+      ].join("\n")
     : "We have no set prices yet. Use Get Quote and we will price your goods.";
 }
 

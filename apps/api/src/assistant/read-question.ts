@@ -93,6 +93,9 @@ export function readQuestion(text: string, places: readonly Locality[], country:
       return postcode ? "" : typed;
     });
   const named = places.map((place): [string, Meaning] => [plain(place.name), { place }]);
-  gather(meaningsOf(rest, new Map([...named, ...VOCABULARY])), reading);
+  const leaving = places
+    .filter(({ side }) => side === "delivery")
+    .map(({ name }): [string, Meaning] => [`from ${plain(name)}`, { cue: "outOfZimbabwe" }]);
+  gather(meaningsOf(rest, new Map([...named, ...leaving, ...VOCABULARY])), reading);
   return reading;
 }

@@ -19,7 +19,9 @@ export function subjectOf({ cues, goods, places, postcodes, numbers, whole }: Re
   const only = (subject: Subject, ...without: Cue[]): Subject => (has(...without) ? "unsure" : subject);
   if (has("duty")) return "duty";
   if (has("code")) return "codes";
-  if (!whole || has("negation")) return "unsure";
+  if (!whole || has("negation", "outOfZimbabwe")) return "unsure";
+  // A sum would add up what was offered as a choice.
+  if (has("either") && goods.length > 1) return "unsure";
 
   const own = numbers.length > 0 || (has("mine") && (has("shipment", "deliver") || goods.length > 0));
   const origin = postcodes.length > 0 || places.some(({ side }) => side === "collection");

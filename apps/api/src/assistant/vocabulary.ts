@@ -3,10 +3,10 @@ import type { ItemType } from "@ips/shared/goods";
 // Words are lower case, without apostrophes. A phrase is joined with "_".
 
 const CUES = {
-  cost: "how_much cost costs costing price prices priced pricing pricelist charge charges rate rates fee fees tariff total expensive quote",
+  cost: "how_much cost costs costing price prices priced pricing pricelist charge charges rate rates fee fees tariff total expensive quote quotation the_damage_for set_me_back",
   duration:
     "how_long how_soon how_fast how_quickly weeks days months transit duration timeframe timescale turnaround delivery_time delivery_times shipping_time shipping_times",
-  when: "when eta due expected expect date dates day",
+  when: "when whens what_days which_days how_often eta due expected expect date dates day",
   where: "where wheres whereabouts",
   progress:
     "status track tracking update updates news progress happening happened stage arrived delivered collected picked_up shipped sailed left landed reached confirmed late delayed delay how_far on_the_water on_the_way on_its_way",
@@ -21,7 +21,7 @@ const CUES = {
   depot: "depot depots warehouse warehouses",
   send: "send sending ship ships shipping carry accept transport post",
   seal: "seal seals sealed sealing",
-  code: "code codes pin qr otp digits digit password",
+  code: "code codes pin qr otp digits digit six_digit password",
   duty: "duty duties customs tax taxes vat zimra import clearance",
   negation:
     "no not never without except excluding dont doesnt didnt isnt arent wasnt hasnt havent wont cant cannot",
@@ -29,10 +29,12 @@ const CUES = {
   EUR: "euro euros eur",
   GB: "uk england scotland wales britain united_kingdom northern_ireland",
   IE: "ireland eire",
+  either: "or",
+  outOfZimbabwe: "from_zimbabwe from_zim",
   thanks: "thanks thank cheers",
   /** Changes no answer. */
   filler: `a an the i im id ive ill we me us you your youre u ur it its they them their this that these those there here is are am was be been
-    being do does did has have had will would could can should may might shall to for from of in on at by with and or also plus as if so
+    being do does did has have had will would could can should may might shall to for from of in on at by with and also plus as if so
     what whats which who how hows many much any some all each per every about roughly approx approximately around usually normally
     typically generally usual normal typical average standard currently current now right_now at_the_moment today yet still already just
     please pls plz kindly hi hello hey morning afternoon evening good ok okay sorry guys tell know let want wanna need like looking wondering wonder
@@ -41,7 +43,14 @@ const CUES = {
     door doorstep address house zimbabwe zim sea altogether together including include included added add extra metal coded
     number ref reference info information details pay able possible offer service services main major other kind kinds sort
     types type household full piece pieces pack packs x area town city live stay based family mum mother long far exactly up
-    use using put book way journey trip whole then really thinking planning hoping ask asking question quick`,
+    use using put book way journey trip whole then really thinking planning hoping ask asking question quick one_of dear sir madam team mhoro salibonani
+    ready packed waiting soon round again coming_up too as_well only even ever anywhere anything something somewhere someone
+    advise confirm remind explain help idea estimate estimated rough sure whether but because into out down across via than very well
+    mean means say said look looks think hope plan planned scheduled published regular often set work works run runs visit
+    paying spend straight direct directly right place side people person customers company drivers driver by_ship boat ocean
+    parents dad father mom sister brother aunt auntie uncle gran granny grandmother grandma gogo sekuru cousin wife husband son daughter
+    kids children friend friends relatives folks recipient she he her him his lives living stays staying located theyre shes hes weve
+    youll itll thats theres were filled moment present lately`,
 };
 
 export type Cue = keyof typeof CUES;
@@ -75,4 +84,5 @@ export const VOCABULARY: ReadonlyMap<string, Meaning> = new Map([
   ...Object.entries(ITEMS).flatMap(([item, words]) => entries(words, { item: item as ItemType })),
   ...COUNTS.flatMap((word, index) => entries(word, { count: index + 1 })),
   ...entries("single", { count: 1 }),
+  ...entries("couple pair", { count: 2 }),
 ]);

@@ -10,7 +10,7 @@ const escaped = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|/]/g, "
 
 function phonePattern(e164: string): string {
   const [, country = "", national = ""] = /^\+(44|353|263)?(\d+)$/.exec(e164) ?? [];
-  return `(?:(?:\\+|00)?${country}[ ]?)?(?:\\(?0\\)?[ ]?)?${[...national].join("[ ().-]*")}`;
+  return `(?:(?:\\+|00)?${country}[ ]?)?(?:\\(0\\)[ ]?|0)?${[...national].join("[ ().-]*")}`;
 }
 
 /** Matches these people's whole names, emails and phone numbers, in any case and spacing. */

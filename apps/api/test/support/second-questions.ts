@@ -1,0 +1,45 @@
+/** Labelled as the first ones are. */
+export const SECOND_QUESTIONS: Record<string, string[]> = {
+  "comes to £840.00": [
+    "Hi, I've got three drums ready, what would you charge me?",
+    "3 drums to Mutare how much",
+  ],
+  "comes to £400.00": ["Could you give me a price on a couple of trunks?"],
+  "comes to £242.00": ["whats the damage for 4 boxes"],
+  "comes to £370.00": ["I'd like to send a suitcase and a drum to my sister, how much will that be?"],
+  "comes to £95.00": ["one suitcse plus a seal, what's the price"],
+  "comes to £350.00": ["How much do you charge for a washing mashine?"],
+  "comes to €720.00": ["what would two drums cost in €"],
+  "Box: £60.50, seal £5.00": ["Can I see your rates please", "do seals cost extra?"],
+  "6 to 8 weeks": [
+    "Roughly how long before goods get to Harare?",
+    "What's the usual delivery time?",
+    "how long is the jorney by sea",
+  ],
+  "We deliver to the door in Masvingo.": ["My parents live in Masvingo, can you deliver there?"],
+  "We deliver to the door in Kwekwe.": ["do you guys go to kwekwe"],
+  "We deliver to the door in Chitungwiza.": ["Is Chitungwisa one of the places you deliver?"],
+  "Beitbridge, Bindura": ["What cities in Zimbabwe do you ship to?"],
+  "Harare depot, Bulawayo depot and Mutare depot": ["which depots can they collect from"],
+  "home run": [
+    "When's the van next coming round?",
+    "what days do you collect",
+    "Any pickups coming up near me?",
+  ],
+  "London run": ["Are you collecting in London soon?"],
+  "Dublin run": ["colleciton schedule for Ireland"],
+  own: [
+    "Any update on {number}?",
+    "has my stuff left the UK yet",
+    "when should I expect my drums to be delivered",
+    "whre is my order",
+  ],
+  "not one of them": ["My cousin's shipment is zw 00002, has it arrived?"],
+  "never give out codes": ["I forgot the six digit number for the driver"],
+  "cannot advise on customs": ["will ZIMRA charge tax on my boxes"],
+  "rather not guess": [
+    "Can I pay by card?",
+    "how much to send a motorbike to Harare",
+    "My drum arrived damaged",
+  ],
+};
