@@ -12,6 +12,7 @@ import type { Settings } from "./config/settings";
 import { ApiReference } from "./health/api-reference";
 import { configureHttp } from "./http/configure-http";
 import { drain } from "./http/drain";
+import { ExpressServer } from "./http/express-server";
 import { listen, readCertificate } from "./http/listen";
 import { webAppFolder } from "./shipped-files";
 
@@ -45,7 +46,7 @@ export async function startServer(
     const database = new Database(store);
     await migrate(database);
     const module = AppModule.around(settings, database, overrides.clock ?? new Clock());
-    app = await NestFactory.create<NestExpressApplication>(module, {
+    app = await NestFactory.create<NestExpressApplication>(module, new ExpressServer(), {
       httpsOptions,
       bodyParser: false,
       logger: false,

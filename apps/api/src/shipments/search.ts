@@ -24,6 +24,12 @@ function onShipment(search: string): SQL[] {
   ];
 }
 
+/** Lists the contents first. Otherwise the planner walks back through every newer shipment to reach an old container's. */
+function inContainer(numberStart: string): SQL {
+  return sql`s.id = any(array(select id from shipments
+    where container_id = any(array(select id from containers where number like ${`${numberStart}%`}))))`;
+}
+
 /** The ways in which `shipments s` can match a search. They are run apart, so that each can use its own index. */
 export function searchConditions(search: string): SQL[] {
   const code = bareCode(search);
@@ -31,8 +37,6 @@ export function searchConditions(search: string): SQL[] {
     ...onShipment(search),
     sql`s.owner_id in (select ${users.id} from ${users} where ${usersMatching(search)})`,
     sql`s.id = (select shipment_id from seals where bare_code = ${code})`,
-    ...(/^[A-Z]{4}\d+$/.test(code)
-      ? [sql`s.container_id = any(array(select id from containers where number like ${`${code}%`}))`]
-      : []),
+    ...(/^[A-Z]{4}\d+$/.test(code) ? [inContainer(code)] : []),
   ];
 }
