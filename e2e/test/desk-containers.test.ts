@@ -56,10 +56,10 @@ test("a container is opened, loaded in three ways, and a shipment moved out", as
   await expect(shown(page, "Collected: 3")).toBeVisible();
   await expectUsable(page);
 
-  await button(page, `Move ${ticked.number}`).click();
+  await button(page, `Transfer ${ticked.number}`).click();
   await radio(page, other.number).click();
   await save(page, "Save");
-  await button(page, `Move ${byRoute.number}`).click();
+  await button(page, `Transfer ${byRoute.number}`).click();
   await radio(page, "No container").click();
   await save(page, "Save");
   await expect(page.getByRole("link", { name: /ZW-/ })).toHaveCount(1);

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@ips/shared/days";
 import { button, field } from "./support/booking";
 import { card, pickDay, radio, save, shown } from "./support/desk";
 import { desk, expect, test } from "./support/fixtures";
@@ -130,7 +131,7 @@ test("staff change the date, correct a recipient and cancel, each with a reason"
   await save(page, "Save date");
   await expect(history).toContainText("The van is full");
 
-  await button(page, `Correct ${DOOR.name}`).click();
+  await button(page, `Edit ${DOOR.name}`).click();
   await field(page, "Street address").fill("9 Sample Avenue");
   await button(page, "Save recipient").click();
   await expect(shown(page, "Enter a reason.")).toBeVisible();
@@ -142,4 +143,20 @@ test("staff change the date, correct a recipient and cancel, each with a reason"
   await field(page, "Reason").fill("The sender asked");
   await save(page, "Yes, cancel it");
   expect(await asSender()).toMatchObject({ status: "cancelled", collectionDate: inDays(6) });
+});
+
+test("a move that is dated back keeps both times", async ({ emptyServer, open }) => {
+  const sender = await emptyServer.customer();
+  const { id } = await (await openOffice(emptyServer)).shipmentAt(sender, "collected");
+  const threeDaysMs = 3 * DAY_MS;
+  await emptyServer.skipAhead(threeDaysMs);
+  const staff = await emptyServer.staff();
+  const page = await open(staff, `/office/shipments/${id}`, { ...desk, timezoneId: "Africa/Harare" });
+  await page.clock.setSystemTime(Date.now() + threeDaysMs);
+  await button(page, 'Move to "On the water"').click();
+  await radio(page, "Earlier").click();
+  await field(page, "Time").fill("2.30 pm");
+  await save(page, "Update stage");
+  await expect(card(page, "History")).toContainText(/14:30 · recorded .* · by Sample Clerk/);
+  expect((await staff.get(`/shipments/${id}`)).timeline.at(-1).at).toBe(`${inDays(2)}T12:30:00.000Z`);
 });

@@ -63,7 +63,7 @@ test("a locked handover needs attention, and shows its attempts", async ({ serve
   const shipment = await office.shipmentAt(await server.customer(), "booking_confirmed");
   const agent = await server.agent();
   const page = await open(office.staff);
-  await button(page, /^Needs attention: /).click();
+  await button(page, /Needs attention/).click();
   await expect(radio(page, "Needs attention")).toBeChecked();
 
   const code = shipment.collectionCode === "000000" ? "111111" : "000000";

@@ -8,3 +8,15 @@ export function readTime(typed: string): string | null {
   const onTheClock = half ? (hour % 12) + (half === "pm" ? 12 : 0) : hour;
   return `${String(onTheClock).padStart(2, "0")}:${minutes}`;
 }
+
+/** A day and a time, as typed. */
+export interface TypedMoment {
+  day: string;
+  time: string;
+}
+
+/** The instant on this device's clock, or null where the time cannot be read. */
+export function readMoment({ day, time }: TypedMoment): string | null {
+  const onTheClock = readTime(time);
+  return onTheClock && new Date(`${day}T${onTheClock}:00`).toISOString();
+}

@@ -1,7 +1,6 @@
 import { type DoorView, type Handover, sealCodeSchema } from "@ips/shared/contracts/handover";
-import type { Day } from "@ips/shared/days";
 import { bareCode, splitEntries } from "@ips/shared/typed-text";
-import { readTime } from "@ips/shared/typed-time";
+import { readMoment, type TypedMoment } from "@ips/shared/typed-time";
 
 export const CODE_LENGTH = 6;
 
@@ -11,7 +10,7 @@ export interface Entries {
   /** Typed and not yet added. It is sent all the same. */
   nextSeal: string;
   /** Set when staff date the handover back. */
-  earlier: { day: Day; time: string } | null;
+  earlier: TypedMoment | null;
 }
 
 /** One handover at one door: a shipment's collection, or its delivery to one recipient. */
@@ -68,11 +67,10 @@ export function readHandover({
 }: Visit): { body: Handover } | { problems: Problems } {
   const { code, earlier } = entries;
   const read = readSeals(entries);
-  const time = earlier && readTime(earlier.time);
+  const at = (earlier && readMoment(earlier)) ?? undefined;
   if (code.length < CODE_LENGTH) return { problems: { code: "Enter all six digits." } };
   if ("problem" in read) return { problems: { seals: read.problem } };
-  if (earlier && !time) return { problems: { at: "Enter the time, like 14:30." } };
-  const at = earlier ? new Date(`${earlier.day}T${time}`).toISOString() : undefined;
+  if (earlier && !at) return { problems: { at: "Enter the time, like 14:30." } };
   return {
     body:
       door.due === "collection"

@@ -130,9 +130,10 @@ export function LoadingView({
               onSearch={onSearch}
             />
           )}
-          {ticking && loose.length > 0 && (
+          {ticking && loose.length > 1 && (
             <Checkbox
-              label={`Tick the ${loose.length} listed in no container`}
+              label={`Tick all ${loose.length} listed`}
+              hint="Those in another container are left."
               value={loose.every((id) => ticks.ids.has(id))}
               onChange={(on) => ticks.setAll(loose, on)}
             />

@@ -52,13 +52,7 @@ function QueueCounts({ counts, onGo }: { counts: Dashboard; onGo: (path: string)
       {queues.map(({ key, name, icon, path, ...queue }) => {
         const tone = counts[key] > 0 ? queue.tone : "secondary";
         return (
-          <Card
-            key={key}
-            tone={tone}
-            aria-label={`${name}: ${counts[key]}`}
-            onPress={() => onGo(path)}
-            style={styles.count}
-          >
+          <Card key={key} tone={tone} onPress={() => onGo(path)} style={styles.count}>
             <Row spread>
               <Text variant="figure" tabular>
                 {counts[key]}

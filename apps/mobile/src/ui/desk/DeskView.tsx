@@ -1,4 +1,5 @@
 import { STATUS_NAMES, STATUSES, type Status } from "@ips/shared/stages";
+import { space } from "@ips/shared/tokens";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Package from "lucide-react-native/icons/package";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -36,8 +37,9 @@ const stages = [
 ];
 
 const Filters = memo(function Filters(filter: Filter): ReactElement {
+  const desk = useIsDesk();
   return (
-    <Column>
+    <Column style={styles.filters}>
       <RadioList
         label="Show"
         segmented
@@ -50,7 +52,7 @@ const Filters = memo(function Filters(filter: Filter): ReactElement {
           <View style={styles.search}>
             <SearchBox
               label="Search"
-              placeholder="Number, name, phone, postcode, seal or container"
+              {...{ [desk ? "placeholder" : "hint"]: "Number, name, phone, postcode, seal or container" }}
               search={filter.q}
               onSearch={filter.onSearch}
             />
@@ -123,6 +125,7 @@ export function DeskView({ filter, shipments, attention, liveState, onOpen }: De
 }
 
 const styles = StyleSheet.create({
+  filters: { paddingTop: space.xs },
   search: { flexGrow: 4, flexBasis: 260 },
   stage: { flexGrow: 1, flexBasis: 220 },
 });

@@ -1,5 +1,6 @@
 import { dayOf } from "@ips/shared/date-wording";
 import { plusDays } from "@ips/shared/days";
+import type { TypedMoment } from "@ips/shared/typed-time";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Choice } from "../form/Choice";
@@ -8,7 +9,6 @@ import { Input } from "../form/Input";
 import type { InputProps } from "../form/Labelled";
 import { Row } from "../Layout";
 import { useNow } from "../use-now";
-import type { TypedMoment } from "./dated-form";
 
 const times = [
   { value: false, label: "Just now" },
@@ -20,7 +20,7 @@ export function MomentInput({
   value,
   onChange,
   error,
-}: Omit<InputProps<TypedMoment>, "label">): ReactElement {
+}: Omit<InputProps<TypedMoment | null>, "label">): ReactElement {
   const today = dayOf(useNow());
   const choose = (earlier: boolean): void =>
     onChange(earlier ? (value ?? { day: plusDays(today, -1), time: "12:00" }) : null);

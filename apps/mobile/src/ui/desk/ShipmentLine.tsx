@@ -23,7 +23,7 @@ const reasonNames: Record<AttentionReason, string> = {
 };
 
 const columns = StyleSheet.create({
-  Shipment: { flex: 4 },
+  Shipment: { flex: 4, minWidth: 96 },
   Sender: { flex: 5 },
   "Going to": { flex: 5 },
   Stage: { flex: 6 },
@@ -72,7 +72,7 @@ interface ShipmentLineProps {
   row: DeskRow;
   now: Date;
   onOpen: (id: string) => void;
-  /** Adds a Move button. Null keeps its place, in a table where other rows have one. */
+  /** Adds a Transfer button. Null keeps its place, in a table where other rows have one. */
   onMove?: ((row: ShipmentRow) => void) | null;
 }
 
@@ -127,8 +127,9 @@ export const ShipmentLine = memo(function ShipmentLine({
         <View style={desk && styles.action}>
           {onMove && (
             <Button
-              label="Move"
-              aria-label={`Move ${row.number}`}
+              label="Transfer"
+              compact
+              aria-label={`Transfer ${row.number}`}
               variant="quiet"
               onPress={() => onMove(row)}
             />
@@ -150,5 +151,5 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.md },
   link: { flex: 1, minHeight: 56, gap: space.xs, paddingVertical: space.md },
   across: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.sm },
-  action: { width: 64 },
+  action: { width: 84 },
 });

@@ -45,6 +45,6 @@ export const SkippedLine = memo(function SkippedLine({ skipped }: { skipped: Ski
 });
 
 const styles = StyleSheet.create({
-  line: { borderBottomWidth: 1, borderBottomColor: color.line },
+  line: { paddingVertical: space.xs, borderBottomWidth: 1, borderBottomColor: color.line },
   skipped: { paddingVertical: space.sm },
 });

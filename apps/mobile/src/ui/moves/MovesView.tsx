@@ -7,7 +7,7 @@ import { MOVES, STATUS_NAMES } from "@ips/shared/stages";
 import { type ReactElement, useState } from "react";
 import { Button } from "../Button";
 import { containerOptions, nextStage } from "../containers/container-facts";
-import { datedForm, type TypedMoment } from "../desk/dated-form";
+import { type Dated, datedForm } from "../desk/dated-form";
 import { MomentInput } from "../desk/MomentInput";
 import { OutcomeView } from "../desk/OutcomeView";
 import { RouteDayInputs } from "../desk/RouteDayInputs";
@@ -31,13 +31,12 @@ const stages = MOVES.filter(({ action }) => action === "stage").map(({ to }) => 
   label: STATUS_NAMES[to],
 }));
 
-interface TypedMove {
+interface TypedMove extends Dated {
   byRoute: boolean;
   containerId: string;
   routeId: string;
   collectionDate: string;
   to: string;
-  at: TypedMoment;
   note: string;
 }
 

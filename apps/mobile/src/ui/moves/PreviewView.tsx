@@ -19,6 +19,7 @@ import { Column } from "../Layout";
 import { atHand } from "../Loaded";
 import { ListScreen } from "../Screen";
 import { Text } from "../Text";
+import { useAttempt } from "../use-attempt";
 
 interface PreviewViewProps {
   move: BulkMove;
@@ -43,7 +44,7 @@ export function PreviewView({
 }: PreviewViewProps): ReactElement {
   const [{ city, rows }, setShown] = useState<{ city?: string; rows: BulkResult }>({ rows: preview });
   const [showStaying, setShowStaying] = useState(preview.moved.length === 0);
-  const [{ busy, failure }, setSending] = useState<{ busy?: boolean; failure?: string }>({});
+  const { busy, failure, attempt } = useAttempt();
   const unticked = useIdSet();
   const cities = useMemo(
     () => [...new Set(preview.moved.flatMap((row) => row.cities ?? []))].sort(),
@@ -57,23 +58,13 @@ export function PreviewView({
   const listed = moving.map(({ id }) => id);
   const shipmentIds = listed.filter((id) => !unticked.ids.has(id));
 
-  const send = (request: BulkMove, use: (result: BulkResult) => void): void => {
-    setSending({ busy: true });
-    onMove(request).then(
-      (result) => {
-        setSending({});
-        use(result);
-      },
-      (error: Error) => setSending({ failure: error.message }),
-    );
-  };
-  const chooseCity = (chosen: string | undefined): void => {
-    if (chosen && byRecipient)
-      send({ ...move, city: chosen, preview: true }, (result) => setShown({ city: chosen, rows: result }));
-    else setShown({ city: chosen, rows: preview });
-  };
-  const confirm = (): void =>
-    send({ to, at, note, shipmentIds, city: byRecipient ? city : undefined }, onMoved);
+  const chooseCity = (chosen: string | undefined): Promise<void> =>
+    attempt(async () => {
+      const narrowed = chosen && byRecipient && (await onMove({ ...move, city: chosen, preview: true }));
+      setShown({ city: chosen, rows: narrowed || preview });
+    });
+  const confirm = (): Promise<void> =>
+    attempt(() => onMove({ to, at, note, shipmentIds, city: byRecipient ? city : undefined }).then(onMoved));
 
   return (
     <ListScreen<Chosen | Skipped>

@@ -68,7 +68,7 @@ export function RecipientsCard({
             )}
           </Column>
           {isActive(status) && !recipient.deliveredAt && (
-            <DialogButton label="Correct" aria-label={`Correct ${recipient.name}`} variant="quiet">
+            <DialogButton label="Edit" aria-label={`Edit ${recipient.name}`} variant="quiet">
               {(close) => (
                 <CorrectionDialog
                   recipient={recipient}

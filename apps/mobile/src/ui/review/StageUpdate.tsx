@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { Button } from "../Button";
 import { Callout } from "../Callout";
 import { Card } from "../Card";
-import { datedForm, type TypedMoment } from "../desk/dated-form";
+import { type Dated, datedForm } from "../desk/dated-form";
 import { MomentInput } from "../desk/MomentInput";
 import { Dialog } from "../Dialog";
 import { DialogButton, type SavingProps } from "../DialogButton";
@@ -19,7 +19,6 @@ import { useSchemaForm } from "../form/use-schema-form";
 import { Row } from "../Layout";
 import { whereabouts } from "../recipients/whereabouts";
 import { Text } from "../Text";
-import { stageLooks } from "../tracking/stage-looks";
 import { useNow } from "../use-now";
 
 export interface StageCalls {
@@ -27,8 +26,7 @@ export interface StageCalls {
   onGo: (path: string) => void;
 }
 
-interface TypedMove {
-  at: TypedMoment;
+interface TypedMove extends Dated {
   note: string;
   recipientIds: string[];
 }
@@ -88,7 +86,9 @@ export function StageUpdate({ shipment, onMove, onGo }: StageCalls & { shipment:
   const waiting = recipients.filter(({ outForDeliveryAt }) => !outForDeliveryAt);
   const othersFollow = status === "out_for_delivery" && waiting.length > 0;
   const to = othersFollow ? status : moveFor(status, "staff", "stage")?.to;
-  const handover = moveFor(status, "staff", "handover");
+  const nobodyAtTheDoor =
+    othersFollow && recipients.every(({ outForDeliveryAt, deliveredAt }) => !outForDeliveryAt || deliveredAt);
+  const handover = nobodyAtTheDoor ? undefined : moveFor(status, "staff", "handover");
   const lockEnds = handoverLockedUntil && new Date(handoverLockedUntil);
   return (
     <Card title="Stage update">
@@ -106,7 +106,6 @@ export function StageUpdate({ shipment, onMove, onGo }: StageCalls & { shipment:
         {to && (
           <DialogButton
             label={othersFollow ? "Send out the others" : `Move to "${STATUS_NAMES[to]}"`}
-            icon={stageLooks[to].icon}
             variant="primary"
           >
             {(close) => (
