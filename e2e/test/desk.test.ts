@@ -81,3 +81,20 @@ test("a locked handover needs attention, and shows its attempts", async ({ serve
   await button(page, "Enter the code").click();
   await expect(page).toHaveURL(new RegExp(`office/handover\\?q=${shipment.number}`));
 });
+
+test("Show more reaches the oldest shipment, and few rows are drawn", async ({ server, open }) => {
+  const office = await openOffice(server);
+  const sender = await server.customer({ name: "Prolific Sender" });
+  const booking = await office.booking(sender);
+  const oldest = await sender.post("/shipments", booking);
+  for (let count = 0; count < 99; count++) await sender.post("/shipments", booking);
+  const page = await open(office.staff, "/office/shipments?q=prolific", desk);
+  const rows = page.getByRole("link", { name: /ZW-/ });
+  await rows.first().hover();
+  await button(page, "Show more").dispatchEvent("click");
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(row(page, oldest)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  expect(await rows.count()).toBeLessThan(60);
+});

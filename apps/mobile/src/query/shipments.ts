@@ -40,19 +40,20 @@ export function useShipmentList(filter: ShipmentFilter): PagedRows {
   const [asked, setAsked] = useState<{ filterKey: string; count: number; before?: ShipmentList }>();
   const longer = asked?.filterKey === filterKey ? asked : undefined;
   const count = longer?.count ?? firstRows;
-  const { data, error, dataUpdatedAt, refetch, isPlaceholderData } = useQuery({
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
     ...shipmentCache.list(filter, count),
     enabled: useMayLoad(),
-    placeholderData: longer?.before,
   });
+  // Not as placeholderData: the cache copies whatever it is given, so that would redraw without end.
+  const list = data ?? longer?.before;
   return {
-    data: data?.rows,
+    data: list?.rows,
     error,
     dataUpdatedAt,
     refetch,
-    hasNextPage: data?.more ?? false,
-    isFetchingNextPage: isPlaceholderData,
-    fetchNextPage: () => setAsked({ filterKey, count: count * 2, before: data }),
+    hasNextPage: list?.more ?? false,
+    isFetchingNextPage: list !== data && !error,
+    fetchNextPage: () => setAsked({ filterKey, count: count * 2, before: list }),
   };
 }
 
