@@ -155,6 +155,7 @@ test("a move that is dated back keeps both times", async ({ emptyServer, open })
   await page.clock.setSystemTime(Date.now() + threeDaysMs);
   await button(page, 'Move to "On the water"').click();
   await radio(page, "Earlier").click();
+  await pickDay(page, "Day", inDays(2));
   await field(page, "Time").fill("2.30 pm");
   await save(page, "Update stage");
   await expect(card(page, "History")).toContainText(/14:30 · recorded .* · by Sample Clerk/);
