@@ -18,7 +18,7 @@ const unused = [
 const external = [...installed, ...unused];
 
 export default defineConfig({
-  input: { ips: "src/cli/ips.ts", demo: "src/demo/demo.ts" },
+  input: { ips: "src/cli/ips.ts", demo: "src/demo/demo.ts", "draw-paper": "src/documents/draw-paper.ts" },
   platform: "node",
   checks: { bundlerTimings: false },
   external: (id) => external.some((name) => id === name || id.startsWith(`${name}/`)),

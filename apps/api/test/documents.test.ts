@@ -96,6 +96,18 @@ test("accents and 100 lines come through, with the headings on each page", async
     expect(pages.join()).toContain(part);
 });
 
+test("a letter that one document drew only under an accent can be copied from the next", async () => {
+  const paper = (name: string) => ({
+    office: { name, address: "", phone: "" },
+    title: "Invoice",
+    number: "1",
+    issued: "",
+    parts: [],
+  });
+  await drawPaper(paper("ŹĴ"));
+  expect((await extractText(new Uint8Array(await drawPaper(paper("ZJ"))))).text[0]).toMatch(/^ZJ/);
+});
+
 test("a failure to draw loses nothing, and the document is made when first asked for", async () => {
   await api.restart();
   vi.mocked(drawPaper).mockClear().mockRejectedValue(new Error("out of ink"));

@@ -9,6 +9,7 @@ import { ShipmentReader } from "../shipments/shipment-reader";
 import { shipments } from "../shipments/shipments.tables";
 import type { Viewer } from "../tracking/hold";
 import { documents } from "./documents.tables";
+import { drawPaper } from "./drawing-thread";
 import { wordPaper } from "./paper-wording";
 
 // Long enough for the change to reach every screen before the drawing starts.
@@ -65,8 +66,6 @@ export class DocumentsService implements OnModuleDestroy {
       .where(and(which, isNull(files.key)));
     for (const { document, ownerId } of missing) {
       const { shipmentId, kind, fileKey, issuedAt } = document;
-      // Loaded on first use, to keep start-up quick.
-      const { drawPaper } = await import("./draw-paper");
       const shipment = await this.reader.forOffice(shipmentId);
       const bytes = await drawPaper(wordPaper(kind, shipment, await this.office.read(), issuedAt));
       await this.database.transaction(async (tx) => {

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
-import { setImmediate } from "node:timers/promises";
 import { color } from "@ips/shared/tokens";
+import { create } from "fontkit";
 import PDFDocument from "pdfkit";
 import type { Paper, Passage, Table } from "./paper";
 
@@ -19,8 +19,11 @@ const WIDTH = 595.28 - 2 * MARGIN;
 const GAP = 12;
 const PADDING = 5;
 
-const inter = (face: string): Buffer =>
-  readFileSync(createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`));
+/** Parsed once, since that costs more than drawing a page. pdfkit takes a parsed font, though its types do not say so. */
+function inter(face: string): PDFKit.Mixins.PDFFontSource {
+  const path = createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`);
+  return create(readFileSync(path)) as unknown as PDFKit.Mixins.PDFFontSource;
+}
 const FONTS = { regular: inter("400Regular"), bold: inter("700Bold") };
 
 const STYLES = {
@@ -70,7 +73,7 @@ function drawPassages(pdf: Pdf, passages: Passage[]): void {
   drawCells(pdf, "body", bodies);
 }
 
-async function drawTable(pdf: Pdf, { columns, rows, total }: Table): Promise<void> {
+function drawTable(pdf: Pdf, { columns, rows, total }: Table): void {
   const rest = columns.reduce((left, { width }) => (width ? left - width - GAP : left), WIDTH);
   const cellsOf = (texts: string[]): Cell[] =>
     columns.map(({ width = rest, figures }, place) => ({
@@ -94,8 +97,6 @@ async function drawTable(pdf: Pdf, { columns, rows, total }: Table): Promise<voi
     const [style, cells] = [row === total ? "strong" : "body", cellsOf(row)] as const;
     if (turnedPage(pdf, heightOf(pdf, style, cells) + PADDING)) drawRow("label", headings);
     drawRow(style, cells);
-    // Lets live updates through between the rows of a long document.
-    await setImmediate();
   }
 }
 
@@ -129,16 +130,15 @@ function numberPages(pdf: Pdf, { title, number }: Paper): void {
   }
 }
 
-export async function drawPaper(paper: Paper): Promise<Buffer> {
+export function drawPaper(paper: Paper): Promise<Buffer> {
   const info = { Title: `${paper.title} ${paper.number}` };
   const pdf = new PDFDocument({ size: "A4", margin: MARGIN, bufferPages: true, lang: "en-GB", info });
   for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
   drawLetterhead(pdf, paper);
   for (const part of paper.parts) {
-    await setImmediate();
     pdf.y += 1.5 * GAP;
     if (Array.isArray(part)) drawPassages(pdf, part);
-    else await drawTable(pdf, part);
+    else drawTable(pdf, part);
   }
   numberPages(pdf, paper);
   pdf.end();

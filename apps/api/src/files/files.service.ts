@@ -1,7 +1,7 @@
 import type { FileKey } from "@ips/shared/contracts/files";
 import { DAY_MS } from "@ips/shared/days";
 import { Injectable } from "@nestjs/common";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { AccountsService } from "../accounts/accounts.service";
 import { Clock } from "../adapters/clock/clock";
 import { Database } from "../adapters/database/database";
@@ -11,6 +11,9 @@ import { DocumentsService } from "../documents/documents.service";
 import type { Viewer } from "../tracking/hold";
 import type { StoredFile } from "./clean-upload";
 import { files } from "./files.tables";
+
+// The driver decodes a row in one go, and 10 MB in one row would hold up live updates.
+const SLICE_BYTES = 512 * 1024;
 
 @Injectable()
 export class FilesService {
@@ -46,10 +49,16 @@ export class FilesService {
   }
 
   private async find(viewer: Viewer, key: string): Promise<StoredFile | undefined> {
-    const [file] = await this.database.orm
-      .select({ contentType: files.contentType, bytes: files.bytes })
+    const slices = await this.database.orm
+      .select({
+        contentType: files.contentType,
+        bytes: sql<Buffer>`substr(${files.bytes}, start, ${SLICE_BYTES})`,
+      })
       .from(files)
-      .where(and(eq(files.key, key), viewer.role === "staff" ? undefined : eq(files.ownerId, viewer.id)));
-    return file;
+      .crossJoin(sql`generate_series(1, length(${files.bytes}), ${SLICE_BYTES}) as start`)
+      .where(and(eq(files.key, key), viewer.role === "staff" ? undefined : eq(files.ownerId, viewer.id)))
+      .orderBy(sql`start`);
+    const [first] = slices;
+    return first && { ...first, bytes: Buffer.concat(slices.map(({ bytes }) => bytes)) };
   }
 }
