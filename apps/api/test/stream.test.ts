@@ -100,6 +100,17 @@ describe("the stream", () => {
     await vi.waitFor(async () => expect((await watch(user)).status).toBe(200), { timeout: 5000 });
   });
 
+  it("makes room after a refusal when the streams are old enough to be dead", async () => {
+    const user = await office.api.customer();
+    const bystander = await watch(office.customer);
+    for (let count = 1; count < LIMITS.streamsPerUser; count++) await watch(user);
+    office.api.clock.advance({ minutes: 2 });
+    const recent = await watch(user);
+    expect((await watch(user)).status).toBe(429);
+    await vi.waitFor(async () => expect((await watch(user)).status).toBe(200), { timeout: 5000 });
+    expect([recent.ended, bystander.ended]).toEqual([false, false]);
+  });
+
   it("drops a client that stops reading", { timeout: 60_000 }, async () => {
     const user = await office.api.customer();
     const stream = await watch(user);

@@ -10,13 +10,14 @@ import { SHIPMENT_CHANNEL } from "./announce";
 import { type Announcement, readAnnouncement } from "./announcement";
 import { Audience } from "./audience";
 import { EventStream, frame } from "./event-stream";
-import { StreamPlaces } from "./stream-places";
+import { CROWDED_CHANNEL, StreamPlaces } from "./stream-places";
 
 const TICK_MS = 1000;
 const TICKS_BETWEEN_BEATS = 15;
 const MOST_UNSENT_BYTES = 512 * 1024;
 // Staff hear of every shipment, and the largest move is about 2 MB of events.
 const MOST_UNSENT_BYTES_FOR_STAFF = 4 * 1024 * 1024;
+const MAY_BE_DEAD_AFTER_MS = 60_000;
 const STAFF = "staff";
 
 interface Seat {
@@ -25,6 +26,7 @@ interface Seat {
   holderId: string;
   limit: number;
   sessionId?: string;
+  openedAt: number;
   endsAt: number;
 }
 
@@ -55,6 +57,7 @@ export class StreamHub implements OnModuleInit, OnModuleDestroy {
       onRestored: () => (this.listening = this.timer !== undefined),
     });
     this.listening = true;
+    await this.database.listen(CROWDED_CHANNEL, { onMessage: (holderId) => this.endOldStreamsOf(holderId) });
     this.endedSessions.onSessionEnded((ended) => this.endWhere(({ sessionId }) => sessionId === ended));
     this.timer = setInterval(() => this.tick(), TICK_MS);
   }
@@ -73,6 +76,7 @@ export class StreamHub implements OnModuleInit, OnModuleDestroy {
       holderId: id,
       limit: LIMITS.streamsPerUser,
       sessionId,
+      openedAt: this.clock.now().getTime(),
       endsAt: expiresAt.getTime(),
     };
     const stream = await this.open(response, seat);
@@ -92,6 +96,7 @@ export class StreamHub implements OnModuleInit, OnModuleDestroy {
       key: shipmentId,
       holderId: linkId,
       limit: LIMITS.streamsPerLink,
+      openedAt: this.clock.now().getTime(),
       endsAt: Infinity,
     };
     return this.open(response, seat);
@@ -142,6 +147,12 @@ export class StreamHub implements OnModuleInit, OnModuleDestroy {
       if (endsAt <= now) stream.end();
       else if (Number.parseInt(holderId.slice(-2), 16) % TICKS_BETWEEN_BEATS === turn) stream.beat();
     }
+  }
+
+  /** A phone that changes network leaves a stream that looks open for many minutes. The living ones come back. */
+  private endOldStreamsOf(crowded: string): void {
+    const oldBefore = this.clock.now().getTime() - MAY_BE_DEAD_AFTER_MS;
+    this.endWhere(({ holderId, openedAt }) => holderId === crowded && openedAt < oldBefore);
   }
 
   private stopListening(): void {

@@ -7,6 +7,9 @@ import { one } from "../common/one";
 import { Refusal } from "../common/refusal";
 import { openStreams, streamHosts } from "./live.tables";
 
+/** Names a holder who has just been refused a place. */
+export const CROWDED_CHANNEL = "streams_crowded";
+
 const RENEW_EVERY_MS = 10_000;
 // The database's clock, which every process shares.
 const LEASE_END = sql`now() + interval '30 seconds'`;
@@ -53,6 +56,7 @@ export class StreamPlaces implements OnModuleInit, OnApplicationShutdown {
     const { id } = one(await this.add(holderId, this.hostId));
     try {
       if (one(await this.rank(holderId, id)).count <= limit) return id;
+      await this.database.notify(CROWDED_CHANNEL, holderId);
       throw Refusal.tooOften(`At most ${limit} live streams can be open at once. Close one first.`);
     } catch (error) {
       this.free(id);
