@@ -23,7 +23,8 @@ export type Batch = z.output<typeof batchSchema>;
 
 export type Progress = (rowsDone: number, rowsInAll: number) => void;
 
-const CHUNK_BYTES = 1024 * 1024;
+// Large, because the line splitter rereads an unfinished line with each chunk, and a file makes a line of 20 MB.
+const CHUNK_BYTES = 8 * 1024 * 1024;
 
 export function rowsIn({ rowCounts }: Manifest): number {
   return Object.values(rowCounts).reduce((sum, count) => sum + count, 0);
@@ -55,7 +56,12 @@ export async function writeBackupFile(
 function linesOf(file: string): AsyncIterable<string> {
   const lines = splitLines({ readableHighWaterMark: 1 });
   // An error in any stage destroys the last one, so the reader gets it.
-  return joinStreams(createReadStream(file), createGunzip({ chunkSize: CHUNK_BYTES }), lines, () => {});
+  return joinStreams(
+    createReadStream(file, { highWaterMark: CHUNK_BYTES }),
+    createGunzip({ chunkSize: CHUNK_BYTES }),
+    lines,
+    () => {},
+  );
 }
 
 /** Reads the whole file, so that a damaged one is refused before the store is touched. */
