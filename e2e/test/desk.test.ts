@@ -96,5 +96,6 @@ test("Show more reaches the oldest shipment, and few rows are drawn", async ({ s
     await page.mouse.wheel(0, 2000);
     await expect(row(page, oldest)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50] });
-  expect(await rows.count()).toBeLessThan(60);
+  // Rows that were scrolled past are let go a moment later.
+  await expect.poll(() => rows.count()).toBeLessThan(60);
 });
