@@ -26,6 +26,18 @@ test.for([
   expect(await ips(["serve"], settings)).toEqual({ status: 1, output: expect.stringContaining(message) });
 });
 
+test.for([
+  ["restore", ".", "Cannot read ."],
+  ["restore", "missing.backup", "Cannot read missing.backup"],
+  ["backup", "missing/office.backup", "missing must be a folder that this user can write to"],
+])("%s %s names the path, with no stack", async ([command, file, message]) => {
+  const { status, output } = await ips([command, file], { DATA_DIR: scratchFolder() });
+  expect({ status, lines: output.trim().split("\n") }).toEqual({
+    status: 1,
+    lines: [expect.stringContaining(message)],
+  });
+});
+
 test("the embedded store keeps every acknowledged change through kill -9, and admits one server", async () => {
   const settings = { DATA_DIR: scratchFolder() };
   await addStaff(settings);

@@ -75,7 +75,9 @@ export async function checkBackupFile(file: string): Promise<Manifest> {
     }
     if (manifest && rows === rowsIn(manifest)) return manifest;
   } catch (error) {
-    if (error instanceof Error && "syscall" in error) throw error;
+    if (error instanceof Error && "syscall" in error) {
+      throw new OperatorError(`Cannot read ${file}. ${error.message}`);
+    }
   }
   throw new OperatorError(`${file} is cut off, damaged or not an ips backup. Nothing was changed.`);
 }

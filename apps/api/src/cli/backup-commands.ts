@@ -27,7 +27,9 @@ function reporting(verb: string): Progress {
 export async function backUpCommand(settings: Settings, file: string): Promise<void> {
   const folder = new DataFolder(settings.dataDir);
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Give the backup a new name.`);
-  await access(dirname(file), constants.W_OK);
+  await access(dirname(file), constants.W_OK).catch(() => {
+    throw new OperatorError(`${dirname(file)} must be a folder that this user can write to.`);
+  });
   if (!settings.databaseUrl && !folder.holdsDatabase) {
     throw new OperatorError(
       `There is no store in ${folder.path}. Set DATA_DIR or DATABASE_URL as for ips serve.`,
