@@ -30,7 +30,12 @@ const config: ExpoConfig = {
   scheme: "parcelshipping",
   icon: "./assets/icon.png",
   extra: { serverUrl: serverUrl(), hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {

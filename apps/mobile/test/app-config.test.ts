@@ -37,6 +37,7 @@ test("a release asks only for the permissions that the app uses", () => {
     NSLocationWhenInUseUsageDescription: expect.stringContaining("routes near you"),
     NSPhotoLibraryUsageDescription: expect.stringContaining("proof of payment"),
   });
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   expect(config.extra.serverUrl).toBe("https://ship.example.com");
 });
 
