@@ -36,7 +36,7 @@ export function Divider(): ReactElement {
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: "row" },
-  wrap: { flexWrap: "wrap" },
+  wrap: { flexWrap: "wrap", maxWidth: "100%" },
   spread: { justifyContent: "space-between" },
   divider: { height: 1, backgroundColor: color.line },
 });

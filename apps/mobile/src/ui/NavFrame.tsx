@@ -122,6 +122,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
   },
   itemHere: { backgroundColor: color.greenTint },
-  tabs: { flexDirection: "row", borderTopWidth: 1, borderTopColor: color.line },
-  tab: { flex: 1, minHeight: 56, alignItems: "center", justifyContent: "center" },
+  tabs: { flexDirection: "row", flexWrap: "wrap", borderTopWidth: 1, borderTopColor: color.line },
+  // A browser does not cap the labels' size, so there a tab is never narrower than its label.
+  tab: {
+    flexGrow: 1,
+    flexBasis: "24%",
+    minWidth: "auto",
+    minHeight: 56,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

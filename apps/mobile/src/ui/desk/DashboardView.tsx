@@ -6,7 +6,7 @@ import Tag from "lucide-react-native/icons/tag";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
 import { EmptyState } from "../EmptyState";
@@ -47,12 +47,13 @@ const queues = [
 ] as const;
 
 function QueueCounts({ counts, onGo }: { counts: Dashboard; onGo: (path: string) => void }): ReactElement {
+  const flexBasis = 130 * useWindowDimensions().fontScale;
   return (
     <Row wrap gap="md" align="stretch">
       {queues.map(({ key, name, icon, path, ...queue }) => {
         const tone = counts[key] > 0 ? queue.tone : "secondary";
         return (
-          <Card key={key} tone={tone} onPress={() => onGo(path)} style={styles.count}>
+          <Card key={key} tone={tone} onPress={() => onGo(path)} style={[styles.count, { flexBasis }]}>
             <Row spread>
               <Text variant="figure" tabular>
                 {counts[key]}
@@ -126,5 +127,5 @@ export function DashboardView({
 
 const styles = StyleSheet.create({
   top: { paddingTop: space.sm },
-  count: { flexGrow: 1, flexBasis: 130, gap: space.xs },
+  count: { flexGrow: 1, minWidth: "auto", gap: space.xs },
 });

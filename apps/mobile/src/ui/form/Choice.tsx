@@ -70,7 +70,7 @@ export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  segments: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   pill: {
     minHeight: touch.least,
     maxWidth: "100%",

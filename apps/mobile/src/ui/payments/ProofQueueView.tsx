@@ -8,7 +8,6 @@ import { EmptyState } from "../EmptyState";
 import { ListRow } from "../ListRow";
 import type { LoadableList } from "../Loaded";
 import { ListScreen } from "../Screen";
-import { Text } from "../Text";
 import { ProofReview } from "./ProofReview";
 import type { Review } from "./ReviewDialog";
 
@@ -28,13 +27,8 @@ export function ProofQueueView({
         <Card onPress={() => review.onShow(proof)}>
           <ListRow
             icon={Receipt}
-            title={proof.number}
+            title={`${proof.number} · ${showMoney(proof.total, proof.currency)}`}
             detail={`${proof.customerName}\nSent ${showMoment(new Date(proof.uploadedAt))}`}
-            right={
-              <Text variant="strong" tabular>
-                {showMoney(proof.total, proof.currency)}
-              </Text>
-            }
           />
         </Card>
       )}

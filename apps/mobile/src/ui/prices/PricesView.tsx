@@ -3,6 +3,7 @@ import { ITEM_NAMES } from "@ips/shared/goods";
 import { CURRENCY_OF } from "@ips/shared/money";
 import { COUNTRIES, COUNTRY_NAMES } from "@ips/shared/people";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Card } from "../Card";
 import { SubmitButton, TextField } from "../form/fields";
 import { useSchemaForm } from "../form/use-schema-form";
@@ -39,7 +40,7 @@ export function PricesView({ rules, onSave }: PricesViewProps): ReactElement {
           return (
             currency === CURRENCY_OF[country] && (
               <Row key={itemType} align="flex-start">
-                <Column grow>
+                <Column style={styles.unitPrice}>
                   <TextField
                     form={form}
                     name={`items.${row}.unitPrice`}
@@ -86,3 +87,7 @@ export function PricesView({ rules, onSave }: PricesViewProps): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  unitPrice: { flex: 1.5 },
+});

@@ -48,8 +48,8 @@ function HistoryEntry({
     .filter(Boolean)
     .join("\n");
   return (
-    <Row role="listitem" style={styles.entry}>
-      <Column gap="none" grow>
+    <Column role="listitem" gap="none" align="flex-start" style={styles.entry}>
+      <Column gap="none" style={styles.words}>
         <Text variant="strong" tone={entry.status ? "green" : tone === "notice" ? tone : "default"}>
           {title}
         </Text>
@@ -66,7 +66,7 @@ function HistoryEntry({
           onWithdraw={() => onWithdrawNotice(noticeId)}
         />
       )}
-    </Row>
+    </Column>
   );
 }
 
@@ -96,5 +96,6 @@ export function HistoryCard(props: HistoryProps): ReactElement {
 
 const styles = StyleSheet.create({
   entry: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: color.line },
+  words: { alignSelf: "stretch" },
   withdrawn: { textDecorationLine: "line-through" },
 });

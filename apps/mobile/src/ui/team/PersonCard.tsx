@@ -37,7 +37,7 @@ export function PersonCard({
           {disabled && <Chip label="Disabled" tone="error" />}
         </Row>
         {!own && (
-          <Row>
+          <Row wrap>
             {!disabled && (
               <Button label="Reset password" variant="secondary" compact onPress={() => setAsking("code")} />
             )}
