@@ -102,6 +102,21 @@ describe("the timeline", () => {
     );
   });
 
+  test("ends on the true window when an arrival is dated back before a delay", () => {
+    const moved = { previousWindow: window, window: { from: "2027-02-05", to: "2027-02-10" } };
+    const arrival = stage("arrived_zimbabwe", 6, "2027-02-03T08:00", {
+      ...moved,
+      recordedAt: "2027-02-05T09:00",
+    });
+    const timeline = [...atSea.timeline.slice(0, -1), arrival, delay];
+    const step = describeTimeline({ ...atSea, status: "arrived_zimbabwe", timeline }, reader)[3];
+    expect(step.lines).toEqual(["Since Wed 3 Feb · day 3"]);
+    expect(step.news.map(({ when, text }) => `${when}: ${text}`)).toEqual([
+      "Thu 4 Feb: Waiting for a berth. Delivery moved from 15 Feb – 1 Mar to 3 – 8 Mar.",
+      "Fri 5 Feb: Delivery moved from 3 – 8 Mar to 5 – 10 Feb.",
+    ]);
+  });
+
   test("shows a stage that an event has told of before its entry has come", () => {
     expect(outline({ ...atSea, status: "out_for_delivery" }).slice(3)).toEqual([
       "done | Arrived in Zimbabwe",
@@ -137,6 +152,36 @@ test.each([
   expect(cardTitle({ ...atSea, ...change }, reader)).toBe(`Harare and Bulawayo · ${when}`);
 });
 
+test("goods that wait at a depot say where they are, and are neither expected nor late", () => {
+  const ready = { ...depot, outForDeliveryAt: "2027-03-04T09:00" };
+  const shipment = { ...halfDelivered, recipients: [halfDelivered.recipients[0], ready] };
+  const later = on("2027-03-20");
+  expect(describeHeadline(shipment, later)).toEqual({
+    caption: "Ready to collect",
+    title: "Bulawayo depot",
+    late: false,
+  });
+  expect(outline(shipment, later).at(-1)).toBe(
+    "ahead | Delivered | 1 of 2 delivered | Once collected from the depot",
+  );
+  expect(describeHeadline(halfDelivered, later).late).toBe(true);
+  const withOneToCome = { ...shipment, recipients: [door, ready] };
+  expect(shareMessage(withOneToCome, ready, { url: "", withCode: false }, later)).toContain(
+    "Ready to collect: Bulawayo depot.",
+  );
+  const row = { ...shipment, destinations: ["Bulawayo"], depotOnly: true, recipientCount: 1 };
+  expect([cardTitle(row, later), describeLateness(row, later.now)]).toEqual([
+    "Bulawayo · at the depot",
+    null,
+  ]);
+});
+
+test("a cancellation after one delivery does not deny that delivery", () => {
+  expect(describeHeadline({ ...halfDelivered, status: "cancelled" }, reader).caption).toBe(
+    "1 of 2 delivered · the rest will not be",
+  );
+});
+
 test("each change gives one alert, and the sender's own acts none", () => {
   const sameChange = { ...delay, version: 4 };
   const timeline = [...atSea.timeline.slice(0, -1), sameChange, stage("cancelled", 6, delay.at)];
@@ -151,7 +196,7 @@ test("a shared message gives that recipient's own stage, and the code only when 
   expect(shareMessage(halfDelivered, depot, { url, withCode: false }, reader).split("\n")).toEqual([
     "Shipment ZW-48213 for Second recipient: 2 drums.",
     "Arrived in Zimbabwe · expected in Bulawayo: 3 – 8 March.",
-    "Collect from Bulawayo depot.",
+    "Once it is ready, collect it from Bulawayo depot.",
     `Follow it here: ${url}`,
   ]);
   expect(shareMessage(atSea, door, { url, withCode: true }, reader)).toContain("code is 004217.");

@@ -19,13 +19,13 @@ export function shareMessage(
 ): string {
   const { depotPickup, deliveredAt, deliveryCode } = recipient;
   const status = recipientStatus(shipment.status, recipient);
-  const theirs = { ...shipment, status, deliveredAt, depotOnly: depotPickup };
+  const theirs = { ...shipment, status, deliveredAt, depotOnly: depotPickup, recipients: [recipient] };
   const { caption, title } = describeHeadline(theirs, reader, recipient.city);
   const giveTo = depotPickup ? "at the depot" : "to the driver";
   return [
     `Shipment ${shipment.number} for ${recipient.name}: ${describeGoods(recipient.items)}.`,
     `${caption}: ${title}.`,
-    depotPickup && !deliveredAt && `Collect from ${recipient.depotName}.`,
+    depotPickup && !recipient.outForDeliveryAt && `Once it is ready, collect it from ${recipient.depotName}.`,
     withCode &&
       deliveryCode &&
       `Your delivery code is ${deliveryCode}. Give it only ${giveTo}, once you have your goods.`,

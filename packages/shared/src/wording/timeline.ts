@@ -4,7 +4,7 @@ import { type Day, daysBetween, officeDay } from "../days";
 import { counted } from "../goods";
 import { isActive, JOURNEY, stagesReached, type Status } from "../stages";
 import { describeDispatch, describeEntry, type EntryWording } from "./news";
-import { deliveredSoFar, LATE, statusName } from "./summary";
+import { depotsHolding, LATE, servedSoFar, statusName } from "./summary";
 import type { Reader, Tracked } from "./tracked";
 
 export interface News extends EntryWording {
@@ -33,14 +33,14 @@ function expectedOn(day: Day | null, reader: Reader, word: string): string[] {
 }
 
 function linesAhead(stage: Status, shipment: Tracked, reader: Reader): string[] {
-  const { window, recipients } = shipment;
+  const { window } = shipment;
   if (stage === "collected") return expectedOn(shipment.collectionDate, reader, "Booked for");
   if (stage === "arrived_zimbabwe") return expectedOn(shipment.expectedArrival, reader, "Expected");
   if (stage !== "delivered" || !window) return [];
   const dates = showRange(window);
-  const soFar = deliveredSoFar(recipients.filter(({ deliveredAt }) => deliveredAt).length, recipients.length);
   const expected = window.to < officeDay(reader.now) ? `${LATE} (was ${dates})` : `Expected ${dates}`;
-  return soFar ? [soFar, expected] : [expected];
+  const when = depotsHolding(shipment).length > 0 ? "Once collected from the depot" : expected;
+  return [servedSoFar(shipment), when].filter((line) => line !== null);
 }
 
 function linesReached(entry: TimelineEntry, shipment: Tracked, reader: Reader): string[] {
@@ -79,10 +79,27 @@ function reachedStep(status: Status, shipment: Tracked, lines: string[], version
   };
 }
 
+/**
+ * A stage that was dated back stands before news that was recorded earlier. The dates that it moved
+ * are then told when they were recorded, so that the last word on the window is the true one.
+ */
+function inReadingOrder(timeline: readonly TimelineEntry[]): TimelineEntry[] {
+  const entries = timeline.flatMap((entry, place): TimelineEntry[] => {
+    const { version, recordedAt, previousWindow, window } = entry;
+    if (!window || !timeline.slice(place + 1).some((next) => next.window && next.version < version))
+      return [entry];
+    return [
+      { ...entry, previousWindow: undefined, window: undefined },
+      { kind: "estimate", version, at: recordedAt, recordedAt, previousWindow, window },
+    ];
+  });
+  return entries.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+}
+
 /** The stages with their dates, each with the news that came during it. */
 export function describeTimeline(shipment: Tracked, reader: Reader): Step[] {
   const steps: Step[] = [];
-  for (const entry of shipment.timeline) {
+  for (const entry of inReadingOrder(shipment.timeline)) {
     if (entry.status) {
       steps.push(reachedStep(entry.status, shipment, linesReached(entry, shipment, reader), entry.version));
     } else if (!entry.withdrawnAt) {

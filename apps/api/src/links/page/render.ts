@@ -34,7 +34,7 @@ function greeting({ goods, status, depotOnly }: RecipientShare): string {
     ...(depotOnly && { out_for_delivery: `${is} ready to collect` }),
     delivered: `${several ? "have" : "has"} been delivered`,
     rejected: "will not be sent",
-    cancelled: "will not be sent",
+    cancelled: "will not be delivered",
   };
   return `${describeGoods(goods)} ${endings[status] ?? `${is} on ${its} way to you`}`;
 }
@@ -49,7 +49,7 @@ function stepItem({ state, title, lines, news }: Step): Markup {
 function codeAdvice({ status, recipients }: RecipientShare): Markup[] {
   const depot = recipients[0]?.depotName;
   const advice = depot ? `Take it to ${depot}, and give it only once` : "Give it only to the driver, once";
-  const section = markup`<section><h2>When it comes</h2>
+  const section = markup`<section><h2>${depot ? "When you collect" : "When it comes"}</h2>
     <p>Ask the sender for your six-digit delivery code. ${advice} you have your goods.</p></section>`;
   return isActive(status) ? [section] : [];
 }
@@ -57,6 +57,7 @@ function codeAdvice({ status, recipients }: RecipientShare): Markup[] {
 export function renderTracking(share: RecipientShare, now: Date): string {
   const reader: Reader = { now, local: (instant) => new TZDate(new Date(instant), ZIMBABWE_ZONE) };
   const { caption, title, late } = describeHeadline(share, reader, share.city);
+  const unwelcome = late || share.status === "cancelled" || share.status === "rejected";
   const bar = JOURNEY.map(
     (_, place) => markup`<i class="${place < stagesReached(share.status) ? "on" : ""}"></i>`,
   );
@@ -65,7 +66,7 @@ export function renderTracking(share: RecipientShare, now: Date): string {
     `${caption}: ${title}`,
     markup`<header><span id="number">${share.number}</span><span id="live"></span><span id="said" role="status" class="unseen"></span></header>
       <main data-version="${share.version}"><h1>${greeting(share)}</h1>
-      <section class="top ${late ? "late" : ""}"><p>${caption}</p><p class="when">${title}</p><div class="bar">${bar}</div></section>
+      <section class="top ${unwelcome ? "late" : ""}"><p>${caption}</p><p class="when">${title}</p><div class="bar">${bar}</div></section>
       <section><ol>${describeTimeline(share, reader).map(stepItem)}</ol></section>${codeAdvice(share)}</main>
       <script>${new Markup(SCRIPT)}</script>`,
   );
