@@ -70,6 +70,22 @@ describe("moving one shipment", () => {
     expect(await office.read(shipment)).toEqual(shipment);
   });
 
+  it("takes late news of one recipient from before another went out", async () => {
+    const shipment = await office.shipmentAt("arrived_zimbabwe", { recipients: [DOOR, DEPOT] });
+    const [door, depot] = shipment.recipients;
+    const send = ({ recipientId }, at?) =>
+      move(shipment, { to: "out_for_delivery", recipientIds: [recipientId], at });
+    office.api.clock.advance({ hours: 48 });
+    await ok(send(door));
+    await send(depot, hoursAgo(49)).expect(409);
+    const [ready, at] = [hoursAgo(30), hoursAgo(20)];
+    await ok(send(depot, ready));
+    await ok(office.handOver(shipment.id, { kind: "delivery", code: depot.deliveryCode, at }, office.staff));
+    const delivered = await office.carry(shipment, "delivered");
+    expect(delivered.recipients[1]).toMatchObject({ outForDeliveryAt: ready, deliveredAt: at });
+    expect(stagesOf(delivered).slice(-3)).toEqual(["arrived_zimbabwe", "out_for_delivery", "delivered"]);
+  });
+
   it("dates a move back, but not before the previous stage nor into the future", async () => {
     const shipment = await office.shipmentAt("collected");
     office.api.clock.advance({ hours: 48 });

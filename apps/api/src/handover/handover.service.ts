@@ -98,7 +98,7 @@ export class HandoverService {
     requireMove(shipment.status, "delivered", actor, "handover");
     const recipient = recipientWithCode(recipients, handover);
     if (!recipient) return false;
-    const at = happenedAt(attempt, latest(shipment.stageAt, [recipient.outForDeliveryAt]));
+    const at = happenedAt(attempt, recipient.outForDeliveryAt ?? shipment.stageAt);
     await changeRecipient(tx, recipient, { deliveredAt: at });
     const deliveredCount = shipment.deliveredCount + 1;
     const last =

@@ -1,11 +1,12 @@
 import { folded } from "@ips/shared/typed-text";
-import { and, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Tx } from "../adapters/database/database";
 import { groupBy } from "../common/group-by";
 import { shipmentRecipients } from "../shipments/shipments.tables";
 import { amongIds, type Held, idsOf } from "./hold";
 import { type Change, recordChange } from "./record-change";
 import { entering } from "./stage-change";
+import { timelineEntries } from "./tracking.tables";
 
 export interface Whom {
   recipientIds?: string[];
@@ -35,6 +36,17 @@ export async function findGoing(tx: Tx, held: readonly Held[], whom: Whom): Prom
       going.set(id, { recipientIds, everyone: recipientIds.length === recipients.length });
   }
   return going;
+}
+
+/** When each shipment that is already out arrived. That, not another's going out, is a waiting recipient's previous stage. */
+export async function findArrivals(tx: Tx, held: readonly Held[]): Promise<Map<string, Date>> {
+  const { shipmentId, status, at } = timelineEntries;
+  const out = held.filter((shipment) => shipment.status === "out_for_delivery");
+  const rows = await tx
+    .select({ shipmentId, at })
+    .from(timelineEntries)
+    .where(and(amongIds(shipmentId, idsOf(out)), eq(status, "arrived_zimbabwe")));
+  return new Map(rows.map((row) => [row.shipmentId, row.at]));
 }
 
 /** The first recipient to go out moves the shipment; each later one is an entry under that stage. */

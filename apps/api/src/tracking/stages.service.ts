@@ -9,7 +9,7 @@ import { holdContainer } from "../containers/hold-container";
 import { requireRecipients } from "../shipments/shipment-recipients";
 import { shipments } from "../shipments/shipments.tables";
 import { BEFORE_PREVIOUS_STAGE, latest, readPastInstant } from "./dating";
-import { dispatch, findGoing, type Going, type Whom } from "./dispatch";
+import { dispatch, findArrivals, findGoing, type Going, type Whom } from "./dispatch";
 import { amongIds, type Held, idsOf, type Viewer } from "./hold";
 import { recordChange } from "./record-change";
 import { holdChosen } from "./selection";
@@ -64,13 +64,14 @@ export class StagesService {
     const now = this.clock.now();
     const dated = readPastInstant(move.at, now);
     const going = move.to === "out_for_delivery" ? await findGoing(tx, held, move) : undefined;
+    const arrivals = going && dated ? await findArrivals(tx, held) : undefined;
     const whyNot = (shipment: Held): string | null => {
       // The other recipients of a shipment that is already out may follow.
       const from: Status = going && shipment.status === move.to ? "arrived_zimbabwe" : shipment.status;
       return (
         whyNotMove(from, move.to, actor.role, "stage") ??
         (going && whyNotDispatch(shipment, going, move)) ??
-        (dated && dated < shipment.stageAt ? BEFORE_PREVIOUS_STAGE : null)
+        (dated && dated < (arrivals?.get(shipment.id) ?? shipment.stageAt) ? BEFORE_PREVIOUS_STAGE : null)
       );
     };
     const moving: Held[] = [];
