@@ -63,7 +63,11 @@ describe("corrections", () => {
     await ok(office.staff.patch(path, { city: "gweru", reason: "Moved house" }));
     const after = await office.read(shipment);
     expect(after).toMatchObject({ destinations: ["Gweru"], deliveryCode: shipment.deliveryCode });
-    expect(after.timeline.at(-1)).toMatchObject({ topic: "recipient", text: "Moved house" });
+    expect(after.timeline.at(-1)).toMatchObject({
+      topic: "recipient",
+      text: "The town changed. Moved house",
+    });
+    await office.staff.patch(path, { city: "GWERU ", reason: "Moved house" }).expect(409);
   });
 });
 

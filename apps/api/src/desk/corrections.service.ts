@@ -1,9 +1,10 @@
-import { recipientInputSchema } from "@ips/shared/contracts/recipients";
+import { type RecipientDetails, recipientInputSchema } from "@ips/shared/contracts/recipients";
 import type { CollectionDateChange, RecipientCorrection } from "@ips/shared/contracts/shipments";
 import type { WindowInput } from "@ips/shared/contracts/timeline";
 import { showDay } from "@ips/shared/date-wording";
 import { plusDays } from "@ips/shared/days";
 import { UNCOLLECTED_STATUSES } from "@ips/shared/stages";
+import { joinNames } from "@ips/shared/wording/summary";
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
@@ -24,6 +25,21 @@ import { holdShipment, type Viewer } from "../tracking/hold";
 import { recordChange } from "../tracking/record-change";
 import { requireActive } from "../tracking/stage-change";
 import { WindowKeeper } from "../tracking/window-keeper";
+
+const DETAIL_NAMES: [keyof RecipientDetails, string][] = [
+  ["name", "name"],
+  ["phone", "phone number"],
+  ["city", "town"],
+  ["addressLine", "address"],
+  ["depotName", "depot"],
+];
+
+/** Names the details and not their values, which the shipment shows. */
+function describeCorrection(before: RecipientDetails, after: RecipientDetails): string {
+  const changed = DETAIL_NAMES.filter(([field]) => before[field] !== after[field]).map(([, name]) => name);
+  if (changed.length === 0) throw Refusal.conflict("unchanged", "These are already the recipient's details.");
+  return `The ${joinNames(changed)} changed.`;
+}
 
 /** What staff may put right on a shipment. Each needs a reason, which the sender reads in the timeline. */
 @Injectable()
@@ -81,6 +97,7 @@ export class CorrectionsService {
         throw Refusal.conflict("already_delivered", "This recipient already has their goods.");
       const input = parseOrRefuse(recipientInputSchema, { ...recipient, ...patch });
       const details = settleDestination(input, await this.office.read(tx));
+      const text = `${describeCorrection(recipient, details)} ${reason}`;
       await changeRecipient(tx, recipient, details);
       const shipment = one(await tx.select().from(shipments).where(eq(shipments.id, id)));
       const summary = summariseRecipients(
@@ -92,7 +109,7 @@ export class CorrectionsService {
         ids: [id],
         actor,
         now: this.clock.now(),
-        entries: [{ kind: "notice", topic: "recipient", text: reason, recipientIds: [recipientId] }],
+        entries: [{ kind: "notice", topic: "recipient", text, recipientIds: [recipientId] }],
         rowChanged: true,
       });
     });
