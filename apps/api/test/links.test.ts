@@ -84,6 +84,15 @@ describe("a recipient's link", () => {
     await visit(links[1]).expect(404);
   });
 
+  it("tells of a refusal in a page, with a way to try again", async () => {
+    const path = new URL((await share(await office.shipmentAt("collected"))).url).pathname;
+    const strict = await office.api.another({ CALLS_PER_MINUTE: "1" });
+    await strict.anyone.get(path);
+    const response = await strict.anyone.get(path).expect(429).expect("Content-Type", /html/);
+    expect(response.text).toContain('<a href="">Try again</a>');
+    expect(response.headers).toHaveProperty("retry-after");
+  });
+
   it("stays the same until it is withdrawn, which ends its stream", async () => {
     const shipment = await office.shipmentAt("collected");
     const link = await share(shipment);

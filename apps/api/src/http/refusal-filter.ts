@@ -25,12 +25,17 @@ function toRefusal(error: unknown, request: Request): Refusal {
 export class RefusalFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
-    const { status, body, extra } = toRefusal(error, host.switchToHttp().getRequest());
+    const refusal = toRefusal(error, host.switchToHttp().getRequest());
     if (response.headersSent) {
       response.destroy();
       return;
     }
-    if (extra.retryAfterSeconds) response.setHeader("Retry-After", String(extra.retryAfterSeconds));
-    response.status(status).type("json").json(body);
+    const { retryAfterSeconds } = refusal.extra;
+    if (retryAfterSeconds) response.setHeader("Retry-After", String(retryAfterSeconds));
+    this.send(response.status(refusal.status), refusal);
+  }
+
+  protected send(response: Response, refusal: Refusal): void {
+    response.type("json").json(refusal.body);
   }
 }

@@ -1,15 +1,16 @@
 import { createHash } from "node:crypto";
 import { gzipSync } from "node:zlib";
-import { Controller, Get, Param, Req, Res } from "@nestjs/common";
+import { Catch, Controller, Get, Param, Req, Res, UseFilters } from "@nestjs/common";
 import { ApiProduces } from "@nestjs/swagger";
 import type { Request, Response } from "express";
 import { Clock } from "../adapters/clock/clock";
 import { Public } from "../auth/access";
 import { Refusal } from "../common/refusal";
+import { RefusalFilter } from "../http/refusal-filter";
 import { frame } from "../live/event-stream";
 import { StreamHub } from "../live/stream-hub";
 import { LinksService } from "./links.service";
-import { renderGone, renderTracking } from "./page/render";
+import { renderGone, renderTracking, renderUnavailable } from "./page/render";
 import { SCRIPT } from "./page/script";
 import { STYLE } from "./page/style";
 
@@ -20,6 +21,14 @@ const PAGE_HEADERS = {
   "X-Robots-Tag": "noindex, nofollow",
   Vary: "Accept-Encoding",
 };
+
+/** A person reads this address, so an outage or a limit is told as a page. */
+@Catch()
+class PageFilter extends RefusalFilter {
+  protected override send(response: Response, refusal: Refusal): void {
+    response.set(PAGE_HEADERS).type("html").send(renderUnavailable(refusal.message));
+  }
+}
 
 /** The recipient's page, which needs no account. */
 @Controller("t/:token")
@@ -32,6 +41,7 @@ export class RecipientPageController {
   ) {}
 
   @Get()
+  @UseFilters(new PageFilter())
   @ApiProduces("text/html")
   async page(
     @Param("token") token: string,

@@ -76,3 +76,12 @@ export function renderGone(): string {
   const [title, advice] = ["This link no longer works", "Ask the sender for a new one."];
   return wholePage(title, advice, markup`<main><h1>${title}</h1><p>${advice}</p></main>`);
 }
+
+export function renderUnavailable(cause: string): string {
+  const title = "Tracking could not open";
+  return wholePage(
+    title,
+    cause,
+    markup`<main><h1>${title}</h1><p>${cause}</p><p><a href="">Try again</a></p></main>`,
+  );
+}
