@@ -46,7 +46,11 @@ export function ContainerDialog({ container, onSave, onClose }: ContainerDialogP
         form={form}
         name="expectedArrival"
         label="Expected in Zimbabwe"
-        hint="Once it is known. Delivery windows follow it."
+        hint={
+          container?.window
+            ? "The window that was set for this container stays as it is. Change that too, if it no longer holds."
+            : "Once it is known. Delivery windows follow it."
+        }
       />
       {arrival && (
         <Row>

@@ -34,7 +34,9 @@ export function VoyageCard({
         <ListRow
           icon={Container}
           title={containerNumber}
-          detail={describeVoyage(shipment)}
+          detail={
+            LOADABLE_STATUSES.includes(status) ? describeVoyage(shipment) : (shipment.vessel ?? undefined)
+          }
           onPress={() => onGo(`/office/containers/${containerId}`)}
         />
       ) : (
