@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { useAssistantOffice } from "./support/assistant-office";
+import { EVERYDAY_QUESTIONS } from "./support/everyday-questions";
 import { FIRST_QUESTIONS } from "./support/first-questions";
 import { HELD_OUT_QUESTIONS } from "./support/held-out-questions";
 import { SECOND_QUESTIONS } from "./support/second-questions";
@@ -13,7 +14,7 @@ const ask = (text, by = office.customer) =>
 const labelled = (questions) =>
   Object.entries(questions).flatMap(([label, texts]) => texts.map((text) => [text, label]));
 
-test.each([FIRST_QUESTIONS, SECOND_QUESTIONS].flatMap(labelled))("%s", async (text, label) => {
+test.each([FIRST_QUESTIONS, SECOND_QUESTIONS, EVERYDAY_QUESTIONS].flatMap(labelled))("%s", async (text, label) => {
   const { answer } = await ask(text);
   expect(answer).toContain(sample.facts[label] ?? label);
   for (const secret of ["collectionCode", "deliveryCode", "qrToken"])

@@ -15,6 +15,7 @@ import { placeAskedFor } from "../routes/place";
 import { RoutesService } from "../routes/routes.service";
 import {
   describeCollections,
+  describeContact,
   describeCoverage,
   describeDepots,
   describePriceTable,
@@ -30,6 +31,8 @@ const SET_REPLIES = {
   notYours: "I can only tell you about your own shipments, and that number is not one of them.",
   codes: "I never give out codes. Yours are on the shipment's own screen: open it from Home.",
   duty: "I cannot advise on customs, duty or tax. Please ask the office.",
+  alterations:
+    "I cannot change a booking. While it is pending, you can cancel it on its own screen. For anything else, ask the office.",
   thanks: "You are welcome.",
   unsure:
     "I am not sure about that, and I would rather not guess. Ask me one thing at a time about prices, the towns we deliver to, transit time, collection dates or your own shipments. For other goods or places, use Get Quote.",
@@ -69,9 +72,12 @@ export class Answerer {
     const subject = subjectOf(reading);
     switch (subject) {
       case "shipments":
+      case "payments":
         return named.length > 0
-          ? this.shipments.describe(user.id, named)
-          : this.shipments.describeCurrent(user.id);
+          ? this.shipments.describe(user.id, named, subject)
+          : this.shipments.describeCurrent(user.id, subject);
+      case "contact":
+        return { text: describeContact(office) };
       case "prices":
         return { text: await this.price(user, reading, routes) };
       case "collections":

@@ -48,6 +48,12 @@ export function describeTransit({ transitDays, daysAfterArrival }: Office): stri
   return `From collection to delivery usually takes ${describeSpan(transitDays)}. That includes ${describeSpan(daysAfterArrival)} after the goods arrive in Zimbabwe.`;
 }
 
+export function describeContact({ name, phone, address }: Office): string {
+  return phone || address
+    ? [name, phone, address].filter(Boolean).join("\n")
+    : "The office has not given its contact details yet.";
+}
+
 export function describeDepots({ depots }: Office, towns: string[] = []): string {
   if (depots.length === 0) return "We have no depot at present.";
   const without = towns.filter((town) => depotsMeant(town, depots).length === 0);
@@ -58,7 +64,7 @@ export function describeDepots({ depots }: Office, towns: string[] = []): string
 export function describeCoverage(office: Office, towns: string[]): string {
   const { coveredTowns } = office;
   if (towns.length === 0) {
-    return `We deliver to the door in ${joinNames(coveredTowns) || "no town at present"}. Other places use a depot. ${describeDepots(office)}`;
+    return `We deliver to the door in ${joinNames(coveredTowns) || "no town at present"}. Other places in Zimbabwe use a depot. ${describeDepots(office)}`;
   }
   const describe = (town: string): string =>
     findTown(town, coveredTowns)

@@ -13,6 +13,8 @@ export interface Reading {
   numbers: string[];
   /** False when a word or a figure was left over, which might change what is being asked. */
   whole: boolean;
+  /** The only word left over follows "to" or "in", as a place that the office does not list would. */
+  unlistedPlace: boolean;
 }
 
 const LONGEST_PHRASE = 4;
@@ -81,6 +83,7 @@ export function readQuestion(text: string, places: readonly Locality[], country:
     postcodes: [],
     numbers: [],
     whole: true,
+    unlistedPlace: false,
   };
   const rest = plain(text)
     .replace(SHIPMENT_NUMBER, (_typed, digits) => {
@@ -96,6 +99,11 @@ export function readQuestion(text: string, places: readonly Locality[], country:
   const leaving = places
     .filter(({ side }) => side === "delivery")
     .map(({ name }): [string, Meaning] => [`from ${plain(name)}`, { cue: "outOfZimbabwe" }]);
-  gather(meaningsOf(rest, new Map([...named, ...leaving, ...VOCABULARY])), reading);
+  const lexicon = new Map([...named, ...leaving, ...VOCABULARY]);
+  gather(meaningsOf(rest, lexicon), reading);
+  const placeless = rest.replace(/\b(to|in) [a-z]+/g, (phrase) =>
+    meaningsOf(phrase, lexicon).includes(undefined) ? "" : phrase,
+  );
+  reading.unlistedPlace = placeless !== rest && !meaningsOf(placeless, lexicon).includes(undefined);
   return reading;
 }

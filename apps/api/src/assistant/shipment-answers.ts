@@ -4,6 +4,7 @@ import type { Shipment } from "@ips/shared/contracts/shipments";
 import { showDay } from "@ips/shared/date-wording";
 import { OFFICE_ZONE } from "@ips/shared/days";
 import { counted, describeGoods } from "@ips/shared/goods";
+import { showMoney } from "@ips/shared/money";
 import { isActive, UNCOLLECTED_STATUSES } from "@ips/shared/stages";
 import { describeEntry } from "@ips/shared/wording/news";
 import { deliveredSoFar, describeHeadline, joinNames } from "@ips/shared/wording/summary";
@@ -44,6 +45,22 @@ function describeShipment(shipment: Shipment, now: Date): string {
     .join("\n");
 }
 
+const PROOF_NEWS = {
+  none: "We have no proof of payment yet. Its screen says how to pay, and takes your proof.",
+  under_review: "Your proof of payment is under review.",
+  approved: "Your payment is approved.",
+  rejected: "Your proof of payment was rejected. Its screen says why, and takes a new one.",
+};
+
+function describePayment({ number, status, total, currency, paymentProof }: Shipment): string {
+  if (!paymentProof && (status === "rejected" || status === "cancelled")) return `${number} was ${status}.`;
+  return `${number}: ${showMoney(total, currency)}. ${PROOF_NEWS[paymentProof?.status ?? "none"]}`;
+}
+
+const describers = { shipments: describeShipment, payments: describePayment };
+
+type Aspect = keyof typeof describers;
+
 /** A customer's own shipments, in the words of the tracking screens. */
 @Injectable()
 export class ShipmentAnswers {
@@ -69,20 +86,20 @@ export class ShipmentAnswers {
   }
 
   /** Those under way, or else the last one. */
-  async describeCurrent(ownerId: string): Promise<Reply> {
+  async describeCurrent(ownerId: string, aspect: Aspect): Promise<Reply> {
     const all = await this.find(ownerId, []);
     if (all.length === 0)
       return { text: "You have no shipments yet. Use New Booking or Get Quote to start one." };
     const active = all.filter(({ status }) => isActive(status));
-    return this.describe(ownerId, active.length > 0 ? active : all.slice(0, 1));
+    return this.describe(ownerId, active.length > 0 ? active : all.slice(0, 1), aspect);
   }
 
-  async describe(ownerId: string, chosen: OwnShipment[]): Promise<Reply> {
+  async describe(ownerId: string, chosen: OwnShipment[], aspect: Aspect = "shipments"): Promise<Reply> {
     const cited = chosen.slice(0, MOST_DESCRIBED).map(({ id, number }) => ({ id, number }));
     const paragraphs = [];
     for (const { id } of cited) {
       paragraphs.push(
-        describeShipment(await this.reader.detail(id, { id: ownerId, role: "customer" }), this.clock.now()),
+        describers[aspect](await this.reader.detail(id, { id: ownerId, role: "customer" }), this.clock.now()),
       );
     }
     const more = chosen.length - cited.length;

@@ -3,6 +3,9 @@ import type { Cue } from "./vocabulary";
 
 export type Subject =
   | "shipments"
+  | "payments"
+  | "alterations"
+  | "contact"
   | "prices"
   | "transit"
   | "collections"
@@ -14,21 +17,35 @@ export type Subject =
   | "unsure";
 
 /** What a question is about. One that is only partly understood, or asks two things, is "unsure". */
-export function subjectOf({ cues, goods, places, postcodes, numbers, whole }: Reading): Subject {
+export function subjectOf(reading: Reading): Subject {
+  const { cues, goods, places, postcodes, numbers, whole, unlistedPlace } = reading;
   const has = (...wanted: Cue[]): boolean => wanted.some((cue) => cues.has(cue));
   const only = (subject: Subject, ...without: Cue[]): Subject => (has(...without) ? "unsure" : subject);
   if (has("duty")) return "duty";
   if (has("code")) return "codes";
+  if (has("mishap")) return "unsure";
+  if (has("alter")) return only("alterations", "cost", "progress");
+  if (has("contact")) return "contact";
+  if (has("payment")) return only("payments", "send");
+
+  const own =
+    numbers.length > 0 ||
+    (has("arrivedYet") && whole) ||
+    (has("mine") && (has("shipment", "deliver") || goods.length > 0));
+  // Where a shipment stands is true whatever else was said, so a stray word does not matter.
+  const asksAfterOwn = own && has("progress", "where", "when", "duration", "arrivedYet");
+  if (asksAfterOwn && !has("cost", "seal", "depot", "collect", "send")) return "shipments";
+  if (!whole && unlistedPlace && has("deliver", "resides") && places.length === 0)
+    return only("coverage", "cost", "when", "duration", "collect", "progress", "outOfZimbabwe");
   if (!whole || has("negation", "outOfZimbabwe")) return "unsure";
   // A sum would add up what was offered as a choice.
   if (has("either") && goods.length > 1) return "unsure";
 
-  const own = numbers.length > 0 || (has("mine") && (has("shipment", "deliver") || goods.length > 0));
   const origin = postcodes.length > 0 || places.some(({ side }) => side === "collection");
   const destination = places.some(({ side }) => side === "delivery");
-  if (has("cost")) {
+  if (has("cost") || (has("GBP", "EUR") && goods.length > 0)) {
     // A booked shipment keeps the price that it was booked at, which the table may no longer give.
-    if (numbers.length > 0 || (own && !has("send"))) return "unsure";
+    if (numbers.length > 0 || (own && !has("send"))) return "payments";
     return only(
       "prices",
       "duration",

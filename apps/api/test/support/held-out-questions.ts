@@ -49,11 +49,11 @@ export const HELD_OUT_QUESTIONS: Record<string, string[]> = {
   "not one of them": ["can you check shipment 00003 for my friend"],
   "never give out codes": ["what code do I give the driver?"],
   "cannot advise on customs": ["Are customs fees included in the price?"],
+  "I cannot change a booking": ["I want to change my collection date"],
   "rather not guess": [
     "Do you ship to Malawi?",
     "Is my shipment insured?",
     "how big can a box be",
-    "I want to change my collection date",
     "how much for 2 tyres and a drum",
   ],
 };
