@@ -4,6 +4,7 @@ import { EVERYDAY_QUESTIONS } from "./support/everyday-questions";
 import { FIRST_QUESTIONS } from "./support/first-questions";
 import { HELD_OUT_QUESTIONS } from "./support/held-out-questions";
 import { SECOND_QUESTIONS } from "./support/second-questions";
+import { THIRD_QUESTIONS } from "./support/third-questions";
 import { ok } from "./support/office";
 
 const sample = useAssistantOffice();
@@ -14,22 +15,28 @@ const ask = (text, by = office.customer) =>
 const labelled = (questions) =>
   Object.entries(questions).flatMap(([label, texts]) => texts.map((text) => [text, label]));
 
-test.each([FIRST_QUESTIONS, SECOND_QUESTIONS, EVERYDAY_QUESTIONS].flatMap(labelled))("%s", async (text, label) => {
-  const { answer } = await ask(text);
-  expect(answer).toContain(sample.facts[label] ?? label);
-  for (const secret of ["collectionCode", "deliveryCode", "qrToken"])
-    expect(answer).not.toContain(sample.shipment[secret]);
-});
+test.each([FIRST_QUESTIONS, SECOND_QUESTIONS, EVERYDAY_QUESTIONS].flatMap(labelled))(
+  "%s",
+  async (text, label) => {
+    const { answer } = await ask(text);
+    expect(answer).toContain(sample.facts[label] ?? label);
+    for (const secret of ["collectionCode", "deliveryCode", "qrToken"])
+      expect(answer).not.toContain(sample.shipment[secret]);
+  },
+);
 
-test("of the held-out questions, none gets a wrong answer", async () => {
+test.each([
+  ["third", THIRD_QUESTIONS, 3],
+  ["held-out", HELD_OUT_QUESTIONS, 4],
+])("of the %s questions, none gets a wrong answer", async (_name, questions, mostDeclined) => {
   const declined = [];
-  for (const [text, label] of labelled(HELD_OUT_QUESTIONS)) {
+  for (const [text, label] of labelled(questions)) {
     const { answer } = await ask(text);
     if (answer.includes(sample.facts[label] ?? label)) continue;
     expect.soft(answer, text).toContain("rather not guess");
     declined.push(text);
   }
-  expect(declined.length, declined.join("\n")).toBeLessThanOrEqual(5);
+  expect(declined.length, declined.join("\n")).toBeLessThanOrEqual(mostDeclined);
 });
 
 test("a number that is not theirs gets the same refusal whether or not it exists", async () => {

@@ -56,7 +56,7 @@ test("only so many requests may wait, even when sent at once", async () => {
 
 test("a price is read as typed, and an ambiguous one or a past date is queried", async () => {
   const quote = await ok(ask());
-  for (const price of ["1.500", "€640", "-5", ""])
+  for (const price of ["1.500", "€640", "-5", "0", ""])
     expect((await answer(quote, { price })).body.fields).toHaveProperty("price");
   expect((await answer(quote, { validUntil: office.day(-1) })).body.fields).toHaveProperty("validUntil");
   expect(await ok(answer(quote, { price: " £1,500.00 " }))).toMatchObject({

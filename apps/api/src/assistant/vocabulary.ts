@@ -14,7 +14,8 @@ const CUES = {
     "status track tracking update updates news progress happening happened stage arrived delivered collected picked_up shipped sailed left landed reached confirmed late delayed delay how_far on_the_water on_the_way on_its_way departed dispatched received stuck",
   mine: "my our mine do_i_have have_i_got i_sent i_booked",
   /** Asks after the customer's own shipment without naming it. */
-  arrivedYet: "is_it_there has_it_arrived has_it_left has_it_sailed where_is_it wheres_it any_news any_update any_updates",
+  arrivedYet:
+    "is_it_there has_it_arrived has_it_left has_it_sailed where_is_it wheres_it any_news any_update any_updates",
   payment:
     "payment payments paid owe owing balance outstanding proof invoice bill bank transfer sort_code how_to_pay how_do_i_pay how_can_i_pay where_do_i_pay",
   alter: "cancel cancelling change changes changing amend rebook reschedule postpone",

@@ -13,7 +13,10 @@ export const EVERYDAY_QUESTIONS: Record<string, string[]> = {
     "is {number} paid",
   ],
   "I cannot change a booking": ["Cancel my shipment", "can I change the address it's going to"],
-  "Other places in Zimbabwe use a depot": ["my gogo lives in Murambinda, can you get it to her", "Do you deliver to Lusaka?"],
+  "Other places in Zimbabwe use a depot": [
+    "my gogo lives in Murambinda, can you get it to her",
+    "Do you deliver to Lusaka?",
+  ],
   "contact details": ["what's your phone number"],
   "rather not guess": [
     "how much for a tablet",

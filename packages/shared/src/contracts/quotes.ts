@@ -36,7 +36,9 @@ export const quoteAnswerSchema = z
   .transform((answer, context) => ({
     ...answer,
     price: moneyField(context, "price", answer.price, answer.currency),
-  }));
+  }))
+  // An answer is firm, so a slip that made it free could not be taken back.
+  .refine(({ price }) => price !== "0.00", { path: ["price"], error: "Enter a price above 0." });
 export type QuoteAnswer = z.output<typeof quoteAnswerSchema>;
 
 export const quoteDeclineSchema = z.object({ reason: optionalText(LIMITS.noteLength) });
