@@ -101,3 +101,21 @@ test("office settings are saved, without blank or repeated entries", async ({ em
     transitDays: { least: 42, most: 60 },
   });
 });
+
+test("leaving unsaved prices asks first, and leaving saved ones does not", async ({ emptyServer, open }) => {
+  const page = await open(await emptyServer.staff(), "/office/prices", desk);
+  const goTo = (name: string) => page.getByRole("link", { name, exact: true }).click();
+  await field(page, "Drum in GBP").fill("280");
+  await field(page, "Seal for Drum in GBP").fill("5");
+  await goTo("Settings");
+  await button(page, "Not now").click();
+  await button(page, "Save prices").click();
+  await expect(field(page, "Drum in GBP")).toHaveValue("280.00");
+  await goTo("Settings");
+  await field(page, "Office name").fill("Sample Shipping");
+  await goTo("Routes");
+  await button(page, "Discard").click();
+  await expect(button(page, "Add a route")).toBeVisible();
+  await goTo("Prices");
+  await expect(field(page, "Drum in GBP")).toHaveValue("280.00");
+});

@@ -38,3 +38,19 @@ test("offline, a recipient cannot be saved and the form stays", async ({ server,
   await expect(button(page, "Save recipient")).toBeDisabled();
   await expect(field(page, "Full name")).toHaveValue("First recipient");
 });
+
+test("closing a form asks first, once something has been typed", async ({ server, open }) => {
+  const page = await open(await server.customer(), "/recipients");
+  await button(page, "Add a recipient").click();
+  await button(page, "Close").click();
+  await button(page, "Add a recipient").click();
+  await field(page, "Full name").fill("First recipient");
+  await page.keyboard.press("Escape");
+  await expect(page.getByText("Discard your changes?")).toBeVisible();
+  await expectUsable(page);
+  await button(page, "Keep editing").click();
+  await expect(field(page, "Full name")).toHaveValue("First recipient");
+  await button(page, "Close").click();
+  await button(page, "Discard").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});

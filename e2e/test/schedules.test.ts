@@ -74,3 +74,17 @@ test("with location denied, the profile postcode is used", async ({ server, open
   await expect(page.getByText("Location is off for this app, so we used KW1 4AB")).toBeVisible();
   await expect(firstCard(page)).toContainText(/Wick run.*Your area/);
 });
+
+test("someone told to contact us is given the office's number", async ({ emptyServer, open }) => {
+  const staff = await emptyServer.staff();
+  await staff.put("/office", {
+    ...(await staff.get("/office")),
+    name: "Sample Shipping",
+    phone: "07700 900100",
+  });
+  const sender = await emptyServer.customer();
+  const page = await open(sender, "/schedules");
+  await expect(button(page, "Call 07700 900100")).toBeVisible();
+  await page.goto(`${sender.appUrl}/profile`);
+  await expect(button(page, "Call the office: 07700 900100")).toBeVisible();
+});

@@ -1,11 +1,13 @@
 import { color, radius, space } from "@ips/shared/tokens";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./Button";
+import { Button, IconButton } from "./Button";
+import { Callout } from "./Callout";
 import { Row, useIsDesk } from "./Layout";
 import { Text } from "./Text";
+import { ClosingGuard, DISCARD_QUESTION } from "./unsaved";
 
 export interface DialogProps {
   title: string;
@@ -20,13 +22,16 @@ export interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
   const desk = useIsDesk();
   const insets = useSafeAreaInsets();
+  const [unsaved, setUnsaved] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const close = (): void => (unsaved ? setAsking(true) : onClose());
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -35,10 +40,20 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
         <View style={[styles.sheet, { paddingBottom: insets.bottom }, desk && styles.box]}>
           <Row spread style={styles.header}>
             <Text variant="heading">{title}</Text>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label="Close" onPress={close} />
           </Row>
+          {asking && unsaved && (
+            <View style={styles.content}>
+              <Callout message={DISCARD_QUESTION}>
+                <Row wrap>
+                  <Button label="Keep editing" variant="secondary" compact onPress={() => setAsking(false)} />
+                  <Button label="Discard" variant="danger" compact onPress={onClose} />
+                </Row>
+              </Callout>
+            </View>
+          )}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <ClosingGuard value={setUnsaved}>{children}</ClosingGuard>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

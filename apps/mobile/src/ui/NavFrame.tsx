@@ -4,12 +4,14 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Brand } from "./Brand";
+import { ConfirmDialog } from "./ConfirmDialog";
 import { Dialog } from "./Dialog";
 import { type Glyph, Icon } from "./Icon";
 import { Column, useIsDesk } from "./Layout";
 import { TabBarBelow } from "./ScreenFrame";
 import { Text } from "./Text";
 import { Touch, type TouchProps } from "./Touch";
+import { DISCARD_QUESTION, LeavingGuard } from "./unsaved";
 
 export interface Destination {
   path: string;
@@ -54,6 +56,8 @@ export function NavFrame({ destinations, path, onGo, children }: NavFrameProps):
   const desk = useIsDesk();
   const insets = useSafeAreaInsets();
   const [moreOpen, setMoreOpen] = useState(false);
+  const [unsaved, setUnsaved] = useState(false);
+  const [leavingFor, setLeavingFor] = useState<string>();
   const current = destinations
     .filter((item) => path === item.path || path.startsWith(`${item.path}/`))
     .at(-1);
@@ -64,7 +68,8 @@ export function NavFrame({ destinations, path, onGo, children }: NavFrameProps):
     items.map((item) => {
       const go = (): void => {
         setMoreOpen(false);
-        onGo(item.path);
+        if (unsaved && item !== current) setLeavingFor(item.path);
+        else onGo(item.path);
       };
       return <NavItem key={item.path} {...item} tab={tab} here={item === current} onPress={go} />;
     });
@@ -81,7 +86,9 @@ export function NavFrame({ destinations, path, onGo, children }: NavFrameProps):
         </View>
       )}
       <View style={styles.fill}>
-        <TabBarBelow value={showTabs}>{children}</TabBarBelow>
+        <TabBarBelow value={showTabs}>
+          <LeavingGuard value={setUnsaved}>{children}</LeavingGuard>
+        </TabBarBelow>
       </View>
       {showTabs && (
         <View role="navigation" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
@@ -97,6 +104,17 @@ export function NavFrame({ destinations, path, onGo, children }: NavFrameProps):
             />
           )}
         </View>
+      )}
+      {leavingFor && (
+        <ConfirmDialog
+          title={DISCARD_QUESTION}
+          message="They have not been saved."
+          confirmLabel="Discard"
+          danger
+          needsConnection={false}
+          onConfirm={() => onGo(leavingFor)}
+          onClose={() => setLeavingFor(undefined)}
+        />
       )}
       {moreOpen && (
         <Dialog title="More" onClose={() => setMoreOpen(false)}>

@@ -10,6 +10,7 @@ import User from "lucide-react-native/icons/user";
 import UserX from "lucide-react-native/icons/user-x";
 import { type ReactElement, useState } from "react";
 import { Button } from "../Button";
+import { CallButton } from "../CallButton";
 import { Callout } from "../Callout";
 import { Card } from "../Card";
 import { ConfirmDialog } from "../ConfirmDialog";
@@ -19,6 +20,7 @@ import { DetailsDialog, PasswordDialog } from "./ProfileDialogs";
 
 interface ProfileViewProps {
   profile: Profile;
+  officePhone?: string;
   onEdit: (details: ProfileDetails) => Promise<unknown>;
   onChangePassword: (change: PasswordChange) => Promise<unknown>;
   onRequestDeletion: () => Promise<unknown>;
@@ -29,7 +31,7 @@ const whatDeletionDoes =
   "The office deletes your account, details and files once none of your shipments is active. " +
   "Shipment numbers, dates and totals are kept, tied to no one.";
 
-export function ProfileView({ profile, ...actions }: ProfileViewProps): ReactElement {
+export function ProfileView({ profile, officePhone, ...actions }: ProfileViewProps): ReactElement {
   const [open, setOpen] = useState<"details" | "password" | "deletion">();
   const close = (): void => setOpen(undefined);
   const place = [profile.city, profile.postcode].filter(Boolean).join(", ");
@@ -59,6 +61,7 @@ export function ProfileView({ profile, ...actions }: ProfileViewProps): ReactEle
           <ListRow icon={UserX} title="Request data deletion" onPress={() => setOpen("deletion")} />
         )}
       </Card>
+      {officePhone ? <CallButton label={`Call the office: ${officePhone}`} phone={officePhone} /> : null}
       <Button label="Sign out" icon={LogOut} variant="quiet" onPress={actions.onSignOut} />
       {open === "details" && <DetailsDialog profile={profile} onSave={actions.onEdit} onClose={close} />}
       {open === "password" && <PasswordDialog onSave={actions.onChangePassword} onClose={close} />}

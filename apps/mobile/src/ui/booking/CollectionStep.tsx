@@ -1,3 +1,4 @@
+import type { Office } from "@ips/shared/contracts/office";
 import { showDay } from "@ips/shared/date-wording";
 import { NO_ROUTE_MESSAGE } from "@ips/shared/rules";
 import type { ReactElement } from "react";
@@ -18,10 +19,11 @@ interface CollectionStepProps extends StepProps {
   /** Null until a whole postcode has been typed. */
   routes: Loadable<unknown> | null;
   problems: Problems;
+  office: Loadable<Office>;
   onGetQuote: () => void;
 }
 
-function Dates({ draft, facts, onChange, onGetQuote }: CollectionStepProps): ReactElement {
+function Dates({ draft, facts, office, onChange, onGetQuote }: CollectionStepProps): ReactElement {
   const { covering = [], quoted } = facts;
   const days = bookableDays(covering);
   if (days.length === 0) {
@@ -33,7 +35,7 @@ function Dates({ draft, facts, onChange, onGetQuote }: CollectionStepProps): Rea
       covering.length > 0
         ? "Your route has no dates to book yet – request a quote or contact us"
         : NO_ROUTE_MESSAGE;
-    return <QuoteInstead message={message} onGetQuote={onGetQuote} />;
+    return <QuoteInstead message={message} officePhone={office.data?.phone} onGetQuote={onGetQuote} />;
   }
   const route = chosenRoute(draft, covering);
   const day = draft.collectionDate;

@@ -3,6 +3,7 @@ import { type FieldValues, type Path, type PathValue, useController } from "reac
 import { Button, type ButtonProps } from "../Button";
 import { Callout } from "../Callout";
 import { useIsOffline } from "../Offline";
+import { ClosingGuard, useGuard } from "../unsaved";
 import { Checkbox } from "./Checkbox";
 import { Choice, type ChoiceProps } from "./Choice";
 import { DayInput, type DayInputProps } from "./DayInput";
@@ -84,11 +85,12 @@ export function DayField<Values extends FieldValues, Parsed>({
 }
 
 interface SubmitButtonProps extends Omit<ButtonProps, "onPress" | "busy"> {
-  form: Pick<SchemaForm<FieldValues>, "submit" | "busy" | "failure">;
+  form: Pick<SchemaForm<FieldValues>, "submit" | "busy" | "edited" | "failure">;
 }
 
 /** The form's failure, if any, and the button that sends it. */
 export function SubmitButton({ form, ...rest }: SubmitButtonProps): ReactElement {
+  useGuard(ClosingGuard, form.edited);
   return (
     <>
       <Callout kind="error" message={form.failure} />

@@ -17,6 +17,7 @@ export interface SchemaForm<Values extends FieldValues, Parsed = unknown> extend
 > {
   submit: () => Promise<void>;
   busy: boolean;
+  edited: boolean;
   /** Why the last submission failed, where no field says so. */
   failure: string | undefined;
 }
@@ -71,6 +72,7 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
   return {
     ...form,
     busy,
+    edited: form.formState.isDirty,
     failure: mended ? undefined : failure,
     submit: async () => (busy ? undefined : send()),
   };

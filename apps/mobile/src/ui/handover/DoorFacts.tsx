@@ -6,7 +6,7 @@ import { Card } from "../Card";
 import { Column } from "../Layout";
 import { whereabouts } from "../recipients/whereabouts";
 import { Text } from "../Text";
-import { CallButton } from "./NoSignal";
+import { CallButton } from "../CallButton";
 
 /** Whose door it is, what changes hands there, and the seals that should be on it. */
 export function DoorFacts({ visit }: { visit: Visit }): ReactElement {

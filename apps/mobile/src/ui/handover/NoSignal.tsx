@@ -1,13 +1,6 @@
-import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement, ReactNode } from "react";
-import { Linking } from "react-native";
-import { Button } from "../Button";
+import { CallButton } from "../CallButton";
 import { Callout } from "../Callout";
-
-export function CallButton({ label, phone }: { label: string; phone: string }): ReactElement {
-  const call = (): void => void Linking.openURL(`tel:${phone.replace(/\(0\)|[^\d+]/g, "")}`);
-  return <Button label={label} icon={Phone} variant="secondary" compact onPress={call} />;
-}
 
 interface NoSignalProps {
   message: string;

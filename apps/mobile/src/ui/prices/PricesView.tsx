@@ -12,6 +12,7 @@ import { type Loadable, Loaded } from "../Loaded";
 import { Screen } from "../Screen";
 import { Text } from "../Text";
 import { showToast } from "../toast";
+import { LeavingGuard, useGuard } from "../unsaved";
 import { typedPrices, typedPricesSchema } from "./price-form";
 
 interface PricesViewProps {
@@ -32,6 +33,7 @@ export function PricesView({ rules, onSave }: PricesViewProps): ReactElement {
       showToast("Prices saved");
     },
   });
+  useGuard(LeavingGuard, form.edited);
   const tables = COUNTRIES.map((country) => (
     <Column key={country} grow={desk}>
       <Card title={`${COUNTRY_NAMES[country]}, in ${CURRENCY_OF[country]}`}>

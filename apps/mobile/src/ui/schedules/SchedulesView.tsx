@@ -5,6 +5,7 @@ import { folded } from "@ips/shared/typed-text";
 import Navigation from "lucide-react-native/icons/navigation";
 import { Fragment, type ReactElement } from "react";
 import type { Locating } from "../../location/device-place";
+import { QuoteInstead } from "../booking/QuoteInstead";
 import { Button } from "../Button";
 import { Callout } from "../Callout";
 import { Row } from "../Layout";
@@ -17,6 +18,7 @@ import { RouteMap } from "./RouteMap";
 interface SchedulesViewProps extends Pick<RouteCardProps, "onBook"> {
   routes: Loadable<Route[]>;
   profile: Profile;
+  officePhone: string | undefined;
   locating: Locating;
   place: RouteQuery | null;
   onLocate: () => void;
@@ -74,9 +76,11 @@ export function SchedulesView(props: SchedulesViewProps): ReactElement {
           <>
             {best && <RouteCard route={best} highlighted onBook={onBook} />}
             {!best && (shownFor || all.length === 0) && (
-              <Callout message={NO_ROUTE_MESSAGE}>
-                <Button label="Get Quote" variant="secondary" compact onPress={onGetQuote} />
-              </Callout>
+              <QuoteInstead
+                message={NO_ROUTE_MESSAGE}
+                officePhone={props.officePhone}
+                onGetQuote={onGetQuote}
+              />
             )}
             <RouteMap routes={all} />
             {byRegion(

@@ -8,6 +8,7 @@ import { type Loadable, Loaded } from "../Loaded";
 import { Screen } from "../Screen";
 import { Text } from "../Text";
 import { showToast } from "../toast";
+import { LeavingGuard, useGuard } from "../unsaved";
 import { DepotsCard } from "./DepotsCard";
 import { typedSettings, typedSettingsSchema } from "./settings-form";
 
@@ -31,6 +32,7 @@ function SettingsForm({ office, onSave }: { office: Office; onSave: Save }): Rea
       showToast("Settings saved");
     },
   });
+  useGuard(LeavingGuard, form.edited);
   return (
     <Screen title={title} footer={<SubmitButton form={form} label="Save settings" />}>
       <Card title="Your office">
