@@ -1,9 +1,9 @@
 import { space, touch } from "@ips/shared/tokens";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type Glyph, Icon, IconDisc } from "./Icon";
-import { Column } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -17,18 +17,22 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, detail, icon, right, onPress }: ListRowProps): ReactElement {
+  // With less room than this for the words, `right` goes under them.
+  const flexBasis = 110 * useWindowDimensions().fontScale;
   const content = (
     <>
       {icon && <IconDisc icon={icon} />}
-      <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="caption" tone="secondary">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-      {right}
+      <Row wrap grow>
+        <Column gap="none" style={[styles.words, { flexBasis }]}>
+          <Text variant="strong">{title}</Text>
+          {detail ? (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+        {right}
+      </Row>
       {onPress && <Icon icon={ChevronRight} tone="secondary" />}
     </>
   );
@@ -42,5 +46,6 @@ export function ListRow({ title, detail, icon, right, onPress }: ListRowProps): 
 }
 
 const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1 },
   row: { minHeight: touch.least, flexDirection: "row", alignItems: "center", gap: space.md },
 });

@@ -151,5 +151,5 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.md },
   link: { flex: 1, minHeight: 56, gap: space.xs, paddingVertical: space.md },
   across: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingVertical: space.sm },
-  action: { width: 84 },
+  action: { minWidth: 84 },
 });

@@ -29,7 +29,7 @@ const WeekdayNames = (): ReactElement => (
   <Row gap="none" aria-hidden>
     {weekdays.map((name) => (
       <Text key={name} variant="caption" tone="secondary" center style={styles.weekday}>
-        {name}
+        {name.charAt(0)}
       </Text>
     ))}
   </Row>

@@ -42,5 +42,5 @@ export function Headline({ shipment }: { shipment: Shipment }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.sm },
 
-  to: { textAlign: "right" },
+  to: { minWidth: "45%", textAlign: "right" },
 });
