@@ -1,13 +1,14 @@
 import { execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import type { SignedIn } from "@ips/shared/contracts/accounts";
 
-const program = fileURLToPath(new URL("../../../dist/bin/ips.js", import.meta.url));
+const root = fileURLToPath(new URL("../../..", import.meta.url));
+const program = join(root, "dist/bin/ips.js");
 
 export const password = "sample password";
 export const newEmail = (role: string) => `${role}-${randomUUID().slice(0, 8)}@example.com`;
@@ -28,7 +29,7 @@ async function call(url: string, method: string, token?: string, body?: object) 
 }
 
 /** Someone's account, with calls for set-up that throw unless they succeed. */
-function account(url: string, { profile, accessToken }: SignedIn) {
+function account(url: string, { profile, accessToken }: SignedIn, secret = password) {
   const send = (method: string) => (path: string, body?: object) =>
     call(url + path, method, accessToken, body);
   return {
@@ -40,22 +41,22 @@ function account(url: string, { profile, accessToken }: SignedIn) {
     patch: send("PATCH"),
     delete: send("DELETE"),
     /** A session for a browser, apart from the one that these calls use. */
-    signIn: () => signIn(url, profile.email),
+    signIn: () => signIn(url, profile.email, secret),
     appUrl: `${url}/app`,
   };
 }
 
 export type Account = ReturnType<typeof account>;
 
-const signIn = (url: string, email: string): Promise<SignedIn> =>
-  call(`${url}/auth/signin`, "POST", undefined, { email, password });
+const signIn = (url: string, email: string, secret = password): Promise<SignedIn> =>
+  call(`${url}/auth/signin`, "POST", undefined, { email, password: secret });
 
-async function serve(env: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, [program, "serve"], { env, stdio: ["ignore", "pipe", "inherit"] });
+async function serve(env: NodeJS.ProcessEnv, command = [program, "serve"]) {
+  const child = spawn(process.execPath, command, { env, stdio: ["ignore", "pipe", "inherit"] });
   const exited = once(child, "exit");
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on("data", (text) => {
-      const ready = /Ready at (http:\/\/[\d.:]+)/.exec(String(text));
+      const ready = /Ready at (http:\/\/[\d.:]+)/i.exec(String(text));
       if (ready) resolve(ready[1]);
     });
     void exited.then(() => reject(new Error("ips serve did not start. Has `pnpm build` been run?")));
@@ -130,3 +131,22 @@ export async function startServer() {
 }
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
+
+/** The built sample office. It keeps its data beside the program, so this runs a copy. */
+export async function startSampleOffice() {
+  const folder = mkdtempSync(join(tmpdir(), "ips-sample-"));
+  for (const name of ["dist", "package.json"])
+    cpSync(join(root, name), join(folder, name), { recursive: true });
+  symlinkSync(join(root, "node_modules"), join(folder, "node_modules"), "junction");
+  const env = { PORT: "0", CALLS_PER_MINUTE: "100000", LOG_LEVEL: "error" };
+  const { url, stop } = await serve(env, [join(folder, "dist/bin/demo.js")]);
+  const secret = "sample-office";
+  return {
+    url,
+    person: async (name: string) => account(url, await signIn(url, `${name}@example.com`, secret), secret),
+    async close() {
+      await stop();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
