@@ -152,6 +152,19 @@ test("a refusal leads to the step at fault", async ({ server, open }) => {
   await expect(button(page, "Get Quote")).toBeVisible();
 });
 
+test("offline, a booking cannot be submitted, and waits at Review", async ({ server, open }) => {
+  const { sender } = await setUp(server);
+  const page = await open(sender, "/book");
+  await reachReview(page, day, "First recipient");
+  await page.context().setOffline(true);
+  await expect(button(page, "Submit")).toBeDisabled();
+  await expect(page.getByText(/offline/i).first()).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(button(page, "Submit")).toBeEnabled();
+  expect(await booked(sender)).toEqual([]);
+  await submit(page);
+});
+
 test("a lost reply to Submit is retried without booking twice", async ({ server, open }) => {
   const { sender } = await setUp(server);
   const page = await open(sender, "/book");

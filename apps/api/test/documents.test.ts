@@ -96,6 +96,15 @@ test("accents and 100 lines come through, with the headings on each page", async
     expect(pages.join()).toContain(part);
 });
 
+test("emoji, which the font lacks, are left out", async () => {
+  const owner = await api.customer();
+  const booking = await office.booking({ owner });
+  const items = [{ ...booking.items[0], description: "Gifts 🎁 and 👍🏿 blankets" }];
+  const booked = await ok(owner.post("/shipments", { ...booking, items }));
+  const [page] = await pagesOf(await office.carry(booked, "booking_confirmed", owner), "invoice", owner);
+  expect(page).toContain("Gifts and blankets");
+});
+
 test("a letter that one document drew only under an accent can be copied from the next", async () => {
   const paper = (name: string) => ({
     office: { name, address: "", phone: "" },

@@ -77,7 +77,7 @@ function drawTable(pdf: Pdf, { columns, rows, total }: Table): void {
   const rest = columns.reduce((left, { width }) => (width ? left - width - GAP : left), WIDTH);
   const cellsOf = (texts: string[]): Cell[] =>
     columns.map(({ width = rest, figures }, place) => ({
-      text: (texts[place] ?? "").replace(/\s+/g, " "),
+      text: tidy(texts[place] ?? "").replaceAll("\n", " "),
       width,
       align: figures ? "right" : undefined,
     }));
@@ -100,9 +100,12 @@ function drawTable(pdf: Pdf, { columns, rows, total }: Table): void {
   }
 }
 
-/** Typed text without blank lines, tabs or carriage returns, which would waste the page or print as boxes. */
+/** Typed text without blank lines, tabs, carriage returns or emoji, which would waste the page or print as boxes. */
 function tidy(text: string): string {
-  return text.replace(/\s*[\r\n]\s*/g, "\n").replace(/[^\S\n]+/g, " ");
+  return text
+    .replace(/\p{Emoji_Presentation}|\u200d|\ufe0f/gu, "")
+    .replace(/\s*[\r\n]\s*/g, "\n")
+    .replace(/[^\S\n]+/g, " ");
 }
 
 function drawLetterhead(pdf: Pdf, { office, title, number, issued }: Paper): void {
