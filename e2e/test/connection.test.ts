@@ -124,3 +124,20 @@ test("a screen whose code does not arrive offers Retry", async ({ page }) => {
   await button(page, "Retry").click();
   await expect(button(page, "Sign up")).toBeVisible();
 });
+
+test("a server whose database is down is not called offline, and the screen offers a retry", async ({
+  open,
+  server,
+}) => {
+  const page = await open(await senderWithRecipient(server), "/recipients");
+  await expect.poll(() => stored(page)).toContain(recipient.name);
+  const json = { code: "unavailable", message: "The service is briefly unavailable." };
+  await page.route(
+    (url) => !url.pathname.startsWith("/app"),
+    (call) => call.fulfill({ status: 503, json }),
+  );
+  await page.reload();
+  await expect(button(page, "Retry")).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByText(recipient.name)).toBeVisible();
+  await expect(page.getByText(/^Offline/)).toBeHidden();
+});

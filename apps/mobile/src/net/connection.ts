@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener } from "expo-network";
 import { useSyncExternalStore } from "react";
+import { RequestFailure } from "../api/errors";
 import { timeoutMs } from "../api/timeouts";
 import { exchange, readJson } from "../api/transport";
 import { serverUrl } from "./server-url";
@@ -28,7 +29,8 @@ export function checkConnection(): void {
     { method: "GET", path: "/health", timeoutMs: timeoutMs.reachability, read: readJson },
   ).then(
     () => settle(true),
-    () => settle(false),
+    // The server says this itself while its database is down, and the screens then offer a retry.
+    (failure: unknown) => settle(failure instanceof RequestFailure && failure.code === "unavailable"),
   );
 }
 
