@@ -111,3 +111,29 @@ describe("who sees what", () => {
     expect(second.nextCursor).toBeNull();
   });
 });
+
+it("charges a customer in Ireland from the euro prices", async () => {
+  const owner = await office.api.customer({ country: "IE", postcode: "D08 XY12" });
+  const collectionDate = office.day(4);
+  const route = {
+    name: "Dublin run",
+    region: "Ireland",
+    country: "IE",
+    postcodePrefixes: ["D08"],
+    collectionDates: [collectionDate],
+  };
+  const { id: routeId } = await ok(office.staff.post("/routes", route));
+  const inPounds = (await ok(office.staff.get("/price-rules"))).items.filter(
+    (rule) => rule.currency === "GBP",
+  );
+  const inEuros = { itemType: "drum", currency: "EUR", unitPrice: "360", sealPrice: "7" };
+  await ok(office.staff.put("/price-rules", { items: [...inPounds, inEuros] }));
+  const booking = await office.booking({
+    owner,
+    routeId,
+    collectionDate,
+    collectionPostcode: "d08xy12",
+    sealRequested: true,
+  });
+  expect(await ok(owner.post("/shipments", booking))).toMatchObject({ total: "734.00", currency: "EUR" });
+});
