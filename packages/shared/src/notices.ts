@@ -1,5 +1,4 @@
 export const NOTICE_KINDS = ["info", "delay", "customs", "failed_attempt"] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** What a timeline entry is about: a notice that staff wrote, or a change that they made. */
 export const TOPICS = [...NOTICE_KINDS, "dispatch", "collection_date", "recipient", "container"] as const;

@@ -7,7 +7,7 @@ export function readShipmentNumber(typed: string): string | null {
 }
 
 /** Every number in a text that is written with its ZW. */
-export function findShipmentNumbers(text: string): string[] {
+function findShipmentNumbers(text: string): string[] {
   return [...text.matchAll(/\bZW[^\S\t\r\n]*(?:[-\u2010-\u2015_][^\S\t\r\n]*)?(\d{5,8})\b/gi)].map(
     ([, digits]) => `ZW-${digits}`,
   );

@@ -6,7 +6,7 @@ import { StoredAnswers } from "./stored-answers";
 
 @Global()
 @Module({ providers: [StoredAnswers], exports: [StoredAnswers] })
-export class IdempotencyModule {}
+class IdempotencyModule {}
 
 function honourKeys({ prototype }: Type): void {
   for (const [name, method] of Object.entries(Object.getOwnPropertyDescriptors(prototype))) {

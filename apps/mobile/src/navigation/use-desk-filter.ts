@@ -4,7 +4,7 @@ import { useMemo } from "react";
 
 type Params = { q?: string; stage?: string; queue?: string };
 
-interface DeskFilter {
+export interface DeskFilter {
   q: string;
   status: Status | undefined;
   attention: boolean;

@@ -15,7 +15,7 @@ export interface PushGateway {
 }
 
 /** Fed from within the app, so it delivers only while the app is running. */
-export class LocalPushGateway implements PushGateway {
+class LocalPushGateway implements PushGateway {
   private readonly handlers = new Set<(message: PushMessage) => void>();
   private readonly delivered = new Set<string>();
   private registered = false;

@@ -20,7 +20,7 @@ export const resetPassword = (body: PasswordReset): Promise<void> =>
   accountsApi.resetPassword(body).then(begin);
 
 /** Works offline too: the device forgets first, and the server is told if it can be. */
-export async function signOut(): Promise<void> {
+async function signOut(): Promise<void> {
   const refreshToken = sessions.current?.refreshToken;
   await sessions.save(null);
   if (refreshToken) await accountsApi.signOut(refreshToken).catch(() => undefined);

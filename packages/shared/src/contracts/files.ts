@@ -6,7 +6,6 @@ export const DOCUMENT_KINDS = ["invoice", "delivery_note"] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const PROOF_STATUSES = ["under_review", "approved", "rejected"] as const;
-export type ProofStatus = (typeof PROOF_STATUSES)[number];
 
 export const fileKeySchema = z.object({ fileKey: idSchema });
 export type FileKey = z.output<typeof fileKeySchema>;

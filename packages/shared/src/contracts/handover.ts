@@ -6,7 +6,7 @@ import { recipientDetailsSchema } from "./recipients";
 import { goodsSchema, HANDOVER_KINDS } from "./shipments";
 import { statusSchema } from "./timeline";
 
-export const sixDigitCodeSchema = requiredText("the six-digit code", 40)
+const sixDigitCodeSchema = requiredText("the six-digit code", 40)
   .transform(bareCode)
   .pipe(z.string().regex(/^\d{6}$/, "The code is six digits."));
 

@@ -14,7 +14,7 @@ export const priceRuleSchema = z.object({
 });
 export type PriceRule = z.output<typeof priceRuleSchema>;
 
-export const priceRuleInputSchema = z
+const priceRuleInputSchema = z
   .object({
     itemType: itemTypeSchema,
     currency: currencySchema,

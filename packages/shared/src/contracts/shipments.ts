@@ -85,9 +85,8 @@ export const sealSchema = z.object({
 export type Seal = z.output<typeof sealSchema>;
 
 export const HANDOVER_KINDS = ["collection", "delivery"] as const;
-export type HandoverKind = (typeof HANDOVER_KINDS)[number];
 
-export const deskFactsSchema = z.object({
+const deskFactsSchema = z.object({
   customer: z.object({
     id: idSchema,
     name: z.string(),
@@ -101,7 +100,6 @@ export const deskFactsSchema = z.object({
     z.object({ kind: z.enum(HANDOVER_KINDS), success: z.boolean(), at: instantSchema, by: z.string() }),
   ),
 });
-export type DeskFacts = z.output<typeof deskFactsSchema>;
 
 export const shipmentSchema = shipmentRowSchema.extend({
   ownerId: idSchema,

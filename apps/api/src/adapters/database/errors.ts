@@ -12,12 +12,6 @@ export function sqlState(error: unknown): string | undefined {
   return cause instanceof DatabaseError ? cause.code : undefined;
 }
 
-/** Whether a statement broke the named unique, check or foreign key constraint. */
-export function violates(error: unknown, constraint: string): boolean {
-  const cause = driverError(error);
-  return cause instanceof DatabaseError && cause.constraint === constraint;
-}
-
 // Lost connection, deadlock, exhausted resources, shutdown.
 const PASSING_STATES = /^(08|40|53|57)/;
 // `pg` gives these no code.

@@ -12,7 +12,7 @@ export function describeVoyage({
 }
 
 /** Still empty, or holding something that is on its way. */
-export function inUse({ counts }: Container): boolean {
+function inUse({ counts }: Container): boolean {
   return Object.keys(counts).length === 0 || ACTIVE_STATUSES.some((status) => counts[status]);
 }
 

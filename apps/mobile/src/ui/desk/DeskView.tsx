@@ -1,10 +1,11 @@
-import { STATUS_NAMES, STATUSES, type Status } from "@ips/shared/stages";
+import { STATUS_NAMES, STATUSES } from "@ips/shared/stages";
 import { space } from "@ips/shared/tokens";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Package from "lucide-react-native/icons/package";
 import SearchX from "lucide-react-native/icons/search-x";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import type { DeskFilter } from "../../navigation/use-desk-filter";
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { RadioList } from "../form/Choice";
@@ -17,15 +18,6 @@ import { LiveBadge, type Liveness } from "../tracking/LiveBadge";
 import { useNow } from "../use-now";
 import { type DeskRow, LineHeadings, ShipmentLine } from "./ShipmentLine";
 
-interface Filter {
-  q: string;
-  status: Status | undefined;
-  attention: boolean;
-  onSearch: (q: string) => void;
-  onStatus: (status: Status | undefined) => void;
-  onAttention: (attention: boolean) => void;
-}
-
 const queues = [
   { value: false, label: "All" },
   { value: true, label: "Needs attention" },
@@ -36,7 +28,7 @@ const stages = [
   ...STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
 ];
 
-const Filters = memo(function Filters(filter: Filter): ReactElement {
+const Filters = memo(function Filters(filter: DeskFilter): ReactElement {
   const desk = useIsDesk();
   return (
     <Column style={styles.filters}>
@@ -67,7 +59,7 @@ const Filters = memo(function Filters(filter: Filter): ReactElement {
   );
 });
 
-function NothingFound({ q, status, attention, onSearch, onStatus }: Filter): ReactElement {
+function NothingFound({ q, status, attention, onSearch, onStatus }: DeskFilter): ReactElement {
   if (attention) {
     const message =
       "A missed collection, a passed window, a locked handover or a long silence would show here.";
@@ -99,7 +91,7 @@ function NothingFound({ q, status, attention, onSearch, onStatus }: Filter): Rea
 }
 
 interface DeskViewProps {
-  filter: Filter;
+  filter: DeskFilter;
   shipments: LoadableList<DeskRow>;
   attention: LoadableList<DeskRow>;
   liveState: Liveness;

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { type ChoiceProps, RadioList } from "./Choice";
 import { Picker } from "./Picker";
 
-export interface SelectProps<Value> extends Omit<ChoiceProps<Value>, "segmented"> {
+interface SelectProps<Value> extends Omit<ChoiceProps<Value>, "segmented"> {
   placeholder?: string;
 }
 

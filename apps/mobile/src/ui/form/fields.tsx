@@ -9,7 +9,6 @@ import { Choice, type ChoiceProps } from "./Choice";
 import { DayInput, type DayInputProps } from "./DayInput";
 import { Input, type TextEntryProps } from "./Input";
 import type { InputProps, LabelProps } from "./Labelled";
-import { Select, type SelectProps } from "./Select";
 import type { SchemaForm } from "./use-schema-form";
 
 interface Binding<Values extends FieldValues, Parsed> {
@@ -66,14 +65,6 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
   ...rest
 }: Bound<Values, Parsed, ChoiceProps<unknown>>): ReactElement {
   return <Choice {...useField(form, name)} {...rest} />;
-}
-
-export function SelectField<Values extends FieldValues, Parsed>({
-  form,
-  name,
-  ...rest
-}: Bound<Values, Parsed, SelectProps<unknown>>): ReactElement {
-  return <Select {...useField(form, name)} {...rest} />;
 }
 
 export function DayField<Values extends FieldValues, Parsed>({
