@@ -1,9 +1,26 @@
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
 // The QR decoder of the web build.
 config.resolver.assetExts.push("wasm");
+
+const ownFiles = ["app", "src", "../../packages/shared/src"].flatMap((folder) =>
+  readdirSync(join(__dirname, folder), { recursive: true }).map((file) => join(__dirname, folder, file)),
+);
+
+// In a browser, a library loads its parts as they are first used: all at once, they freeze the page as it starts.
+// Our own modules still run when imported, which keeps that work out of a screen's first render.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === "web" && {
+      blockList: Object.fromEntries(ownFiles.map((file) => [file, true])),
+    },
+  },
+});
 
 // zod only re-exports these: its messages in some fifty languages, its compiler and its converters.
 const UNUSED_IN_ZOD =
