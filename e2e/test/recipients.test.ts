@@ -44,7 +44,8 @@ test("closing a form asks first, once something has been typed", async ({ server
   await button(page, "Add a recipient").click();
   await button(page, "Close").click();
   await button(page, "Add a recipient").click();
-  await field(page, "Full name").fill("First recipient");
+  // At a person's pace: the form counts as edited a frame after its first key.
+  await field(page, "Full name").pressSequentially("First recipient", { delay: 20 });
   await page.keyboard.press("Escape");
   await expect(page.getByText("Discard your changes?")).toBeVisible();
   await expectUsable(page);
