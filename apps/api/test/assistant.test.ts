@@ -3,6 +3,7 @@ import { useAssistantOffice } from "./support/assistant-office";
 import { EVERYDAY_QUESTIONS } from "./support/everyday-questions";
 import { FIRST_QUESTIONS } from "./support/first-questions";
 import { HELD_OUT_QUESTIONS } from "./support/held-out-questions";
+import { LAST_QUESTIONS } from "./support/last-questions";
 import { SECOND_QUESTIONS } from "./support/second-questions";
 import { THIRD_QUESTIONS } from "./support/third-questions";
 import { ok } from "./support/office";
@@ -28,6 +29,7 @@ test.each([FIRST_QUESTIONS, SECOND_QUESTIONS, EVERYDAY_QUESTIONS].flatMap(labell
 test.each([
   ["third", THIRD_QUESTIONS, 3],
   ["held-out", HELD_OUT_QUESTIONS, 4],
+  ["last", LAST_QUESTIONS, 1],
 ])("of the %s questions, none gets a wrong answer", async (_name, questions, mostDeclined) => {
   const declined = [];
   for (const [text, label] of labelled(questions)) {
