@@ -9,14 +9,15 @@ import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
 import { Database } from "../adapters/database/database";
-import { one } from "../common/one";
 import { parseOrRefuse, Refusal } from "../common/refusal";
 import { OfficeService } from "../office/office.service";
 import { settleDestination } from "../recipients/destination";
+import { bookedAs } from "../shipments/booked";
 import {
   changeRecipient,
   pickRecipient,
   recipientsOf,
+  requireUndelivered,
   summariseRecipients,
 } from "../shipments/shipment-recipients";
 import { shipments } from "../shipments/shipments.tables";
@@ -66,7 +67,7 @@ export class CorrectionsService {
       }
       const now = this.clock.now();
       requireNotPast(collectionDate, "collectionDate", now);
-      const before = one(await tx.select().from(shipments).where(eq(shipments.id, id))).collectionDate;
+      const before = (await bookedAs(tx, id)).collectionDate;
       if (before === collectionDate)
         throw Refusal.ruledOut("unchanged", "collectionDate", "That is already its collection date.");
       await tx.update(shipments).set({ collectionDate }).where(eq(shipments.id, id));
@@ -93,13 +94,12 @@ export class CorrectionsService {
       requireActive((await holdShipment(tx, id, actor)).status);
       const recipients = await recipientsOf(tx, id);
       const recipient = pickRecipient(recipients, recipientId);
-      if (recipient.deliveredAt)
-        throw Refusal.conflict("already_delivered", "This recipient already has their goods.");
+      requireUndelivered(recipient);
       const input = parseOrRefuse(recipientInputSchema, { ...recipient, ...patch });
       const details = settleDestination(input, await this.office.read(tx));
       const text = `${describeCorrection(recipient, details)} ${reason}`;
       await changeRecipient(tx, recipient, details);
-      const shipment = one(await tx.select().from(shipments).where(eq(shipments.id, id)));
+      const shipment = await bookedAs(tx, id);
       const summary = summariseRecipients(
         shipment,
         recipients.map((row) => (row === recipient ? details : row)),

@@ -1,7 +1,8 @@
 import type { Handover } from "@ips/shared/contracts/handover";
 import { OFFICE_ZONE } from "@ips/shared/days";
+import { counted } from "@ips/shared/goods";
 import { Refusal } from "../common/refusal";
-import { pickRecipient } from "../shipments/shipment-recipients";
+import { pickRecipient, requireUndelivered } from "../shipments/shipment-recipients";
 import type { ShipmentRecipientRow } from "../shipments/shipments.tables";
 
 const officeTime = new Intl.DateTimeFormat("en-GB", {
@@ -21,7 +22,7 @@ export function locked(lockedUntil: Date): Refusal {
 }
 
 export function wrongCode(attemptsLeft: number): Refusal {
-  const left = attemptsLeft === 1 ? "1 attempt" : `${attemptsLeft} attempts`;
+  const left = counted(attemptsLeft, "attempt");
   return new Refusal(422, "wrong_code", `That code is wrong. ${left} left.`, { attemptsLeft });
 }
 
@@ -30,9 +31,9 @@ export function refuseUsedDeliveryCode(recipients: readonly ShipmentRecipientRow
   if (usedAt) throw codeUsed(usedAt);
 }
 
-function requireWaiting({ deliveredAt, outForDeliveryAt }: ShipmentRecipientRow): void {
-  if (deliveredAt) throw Refusal.conflict("already_delivered", "This recipient already has their goods.");
-  if (!outForDeliveryAt)
+function requireWaiting(recipient: ShipmentRecipientRow): void {
+  requireUndelivered(recipient);
+  if (!recipient.outForDeliveryAt)
     throw Refusal.conflict("not_out", "This recipient's goods are not out for delivery yet.");
 }
 

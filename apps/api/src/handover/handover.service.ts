@@ -9,8 +9,8 @@ import { Database, type Tx } from "../adapters/database/database";
 import { one } from "../common/one";
 import { Refusal } from "../common/refusal";
 import { DocumentsService } from "../documents/documents.service";
+import { bookedAs } from "../shipments/booked";
 import { changeRecipient, recipientsOf } from "../shipments/shipment-recipients";
-import { shipments } from "../shipments/shipments.tables";
 import { BEFORE_PREVIOUS_STAGE, latest, readPastInstant } from "../tracking/dating";
 import { holdShipment, type Viewer } from "../tracking/hold";
 import { type NewEntry, recordChange } from "../tracking/record-change";
@@ -72,7 +72,7 @@ export class HandoverService {
   private async collect(attempt: Attempt): Promise<boolean> {
     const { tx, actor, shipment, handover, now } = attempt;
     const id = shipment.shipmentId;
-    const { collectionCode } = one(await tx.select().from(shipments).where(eq(shipments.id, id)));
+    const { collectionCode } = await bookedAs(tx, id);
     const matches = handover.code === collectionCode;
     if (matches && shipment.collectedOn) {
       const collection = and(eq(timelineEntries.shipmentId, id), eq(timelineEntries.status, "collected"));

@@ -24,6 +24,10 @@ export function pickRecipient<Row extends { recipientId: string }>(
   return recipient;
 }
 
+export function requireUndelivered({ deliveredAt }: ShipmentRecipientRow): void {
+  if (deliveredAt) throw Refusal.conflict("already_delivered", "This recipient already has their goods.");
+}
+
 export async function requireRecipients(
   executor: Executor,
   shipmentId: string,

@@ -5,9 +5,9 @@ import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { Clock } from "../adapters/clock/clock";
 import { Database, type Tx } from "../adapters/database/database";
-import { one } from "../common/one";
 import { Refusal } from "../common/refusal";
 import { DocumentsService } from "../documents/documents.service";
+import { bookedAs } from "../shipments/booked";
 import { changeRecipient, recipientsOf } from "../shipments/shipment-recipients";
 import { shipments } from "../shipments/shipments.tables";
 import { codeMaker, newQrToken } from "./codes";
@@ -32,7 +32,7 @@ export class DecisionsService {
       const { status, stageAt } = await holdShipment(tx, id, actor);
       requireMove(status, "booking_confirmed", actor, "confirm");
       const now = this.clock.now();
-      const booked = one(await tx.select().from(shipments).where(eq(shipments.id, id))).collectionDate;
+      const booked = (await bookedAs(tx, id)).collectionDate;
       if (newDate) requireNotPast(newDate, "collectionDate", now);
       const collectionDate = newDate ?? booked;
       if (!collectionDate || collectionDate < officeDay(now)) {

@@ -3,6 +3,7 @@ import { dayOf, showDay, showMoment, showRange } from "../date-wording";
 import { type Day, daysBetween, officeDay } from "../days";
 import { counted } from "../goods";
 import { isActive, JOURNEY, stagesReached, type Status } from "../stages";
+import { windowHasPassed } from "../windows";
 import { describeDispatch, describeEntry, type EntryWording } from "./news";
 import { depotsHolding, LATE, servedSoFar, statusName } from "./summary";
 import type { Reader, Tracked } from "./tracked";
@@ -38,7 +39,7 @@ function linesAhead(stage: Status, shipment: Tracked, reader: Reader): string[] 
   if (stage === "arrived_zimbabwe") return expectedOn(shipment.expectedArrival, reader, "Expected");
   if (stage !== "delivered" || !window) return [];
   const dates = showRange(window);
-  const expected = window.to < officeDay(reader.now) ? `${LATE} (was ${dates})` : `Expected ${dates}`;
+  const expected = windowHasPassed(window, reader.now) ? `${LATE} (was ${dates})` : `Expected ${dates}`;
   const when = depotsHolding(shipment).length > 0 ? "Once collected from the depot" : expected;
   return [servedSoFar(shipment), when].filter((line) => line !== null);
 }
